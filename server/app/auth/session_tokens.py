@@ -1,0 +1,31 @@
+"""Stateless session tokens. A token authorizes only the deletion of its account."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+
+from app.config import Settings
+from app.errors import InvalidSessionTokenError
+
+ALGORITHM = "HS256"
+
+
+def create_session_token(user_id: UUID, settings: Settings) -> str:
+    expires_at = datetime.now(UTC) + timedelta(days=settings.session_ttl_days)
+    claims = {"sub": str(user_id), "exp": expires_at}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def verify_session_token(session_token: str, settings: Settings) -> UUID:
+    """Return the token's user ID, or raise InvalidSessionTokenError."""
+    try:
+        claims = jwt.decode(
+            session_token,
+            settings.secret_key.get_secret_value(),
+            algorithms=[ALGORITHM],
+            options={"require": ["sub", "exp"]},
+        )
+        return UUID(claims["sub"])
+    except (jwt.InvalidTokenError, ValueError) as error:
+        raise InvalidSessionTokenError from error
