@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Tillday</string>
+  <string name="app_name">Tillday</string>
 </resources>

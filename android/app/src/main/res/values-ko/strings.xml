@@ -1,0 +1,3 @@
+<resources>
+  <string name="app_name">틸데이</string>
+</resources>
