@@ -1,0 +1,49 @@
+import { createWorker, OEM, PSM, type Line, type Worker } from 'tesseract.js';
+
+import type { RecognizedLine } from '../../src/types/recognition.types';
+
+// Out of 100. Tesseract reads shapes in a product picture as low-confidence lines.
+const MIN_LINE_CONFIDENCE = 60;
+
+let workerPromise: Promise<Worker> | undefined;
+
+async function startWorker(): Promise<Worker> {
+  const worker = await createWorker(['kor', 'eng'], OEM.LSTM_ONLY, {
+    workerPath: '/tesseract/worker.min.js',
+    corePath: '/tesseract',
+    langPath: '/tesseract',
+    cacheMethod: 'none',
+  });
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.SINGLE_COLUMN,
+    // Without it, Tesseract puts a space between Hangul syllables.
+    preserve_interword_spaces: '1',
+    // Screenshots state no resolution, and Tesseract logs each estimate as an error.
+    user_defined_dpi: '300',
+  });
+  return worker;
+}
+
+function convertLine({ text, bbox }: Line): RecognizedLine {
+  return {
+    text: text.trim().replace(/\s+/g, ' '),
+    frame: {
+      left: bbox.x0,
+      top: bbox.y0,
+      width: bbox.x1 - bbox.x0,
+      height: bbox.y1 - bbox.y0,
+    },
+  };
+}
+
+export async function recognizeText(image: Blob): Promise<RecognizedLine[]> {
+  workerPromise ??= startWorker();
+  const worker = await workerPromise;
+  const { data } = await worker.recognize(image, {}, { blocks: true });
+  return (data.blocks ?? [])
+    .flatMap(block => block.paragraphs)
+    .flatMap(paragraph => paragraph.lines)
+    .filter(line => line.confidence >= MIN_LINE_CONFIDENCE)
+    .map(convertLine)
+    .filter(line => line.text !== '');
+}

@@ -1,0 +1,29 @@
+@font-face {
+  font-family: 'Pretendard-Regular';
+  src: url('../assets/fonts/Pretendard-Regular.otf');
+}
+
+@font-face {
+  font-family: 'Pretendard-SemiBold';
+  src: url('../assets/fonts/Pretendard-SemiBold.otf');
+}
+
+@font-face {
+  font-family: 'Pretendard-Bold';
+  src: url('../assets/fonts/Pretendard-Bold.otf');
+}
+
+@font-face {
+  font-family: 'JetBrainsMono-Bold';
+  src: url('../assets/fonts/JetBrainsMono-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+/* Each family has one weight, which the browser must not embolden. */
+* {
+  font-synthesis: none;
+}
