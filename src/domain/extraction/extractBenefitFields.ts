@@ -1,48 +1,82 @@
-import { isValid, parseISO } from 'date-fns';
 import type { CalendarDate } from '../../types/benefit.types';
 import type {
   ExtractedField,
   ExtractionResult,
 } from '../../types/extraction.types';
-import { normalizeText } from './normalizeText';
+import { findDates } from './expiry/findDates';
+import { selectExpiry } from './expiry/selectExpiry';
+import { findProductLines } from './findProductLines';
+import { isCouponText } from './isCouponText';
+import { selectCode } from './selectCode';
+import { findLabelledPlace, inferPlace } from './selectPlace';
+import { selectTitle } from './selectTitle';
+import { parseText } from './text/parseText';
+import { sliceSpan, trimSpan, type Span } from './text/spans';
 
-// "상품명: 카페 라떼"
-const TITLE =
-  /(?:상품명|쿠폰명|Reward|Product)[\s:]{1,3}(.{1,80}?)(?= 교환처| 사용처| 유효기간| 쿠폰번호|$)/m;
-// "교환처: 스타벅스"
-const PLACE =
-  /(?:교환처|사용처|Redeem at|Store)[\s:]{1,3}(.{1,60}?)(?= 유효기간| 사용기한| 쿠폰번호| valid|$)/m;
-// "1234 5678 9012"
-const CODE = /\b(\d{4}(?:[ -]?\d{4}){2,4})\b/;
-// "유효기간 2027.03.05"
-const EXPIRY =
-  /(?:유효기간|사용기한|만료|valid until|expires).{0,30}(20\d\d[./-]\d\d[./-]\d\d)/i;
+const MAX_TITLE_LENGTH = 80;
 
+function limitLength(
+  span: Span | undefined,
+  maxLength: number,
+): Span | undefined {
+  return span && span.text.length > maxLength
+    ? trimSpan(sliceSpan(span, 0, maxLength))
+    : span;
+}
+
+/** Reads a coupon from pasted or recognized text. An uncertain field stays empty. */
 export function extractBenefitFields(
   text: string,
-  _today: CalendarDate,
+  today: CalendarDate,
 ): ExtractionResult {
-  const normalizedText = normalizeText(text);
-  const ranges: ExtractionResult['ranges'] = {};
-  function findField(field: ExtractedField, pattern: RegExp) {
-    const match = pattern.exec(normalizedText);
-    if (match) {
-      const end = match.index + match[0].length;
-      ranges[field] = { start: end - match[1].length, end };
-    }
-    return match?.[1];
+  const parsed = parseText(text);
+  const dates = findDates(parsed, today);
+  const { expiry, confidence, isYearInferred, candidates } = selectExpiry(
+    parsed,
+    dates,
+    today,
+  );
+  const code = selectCode(parsed, dates);
+  if (!isCouponText(parsed, code !== undefined, expiry !== undefined)) {
+    return {
+      confidence: { expiresOn: 0 },
+      isYearInferred: false,
+      normalizedText: parsed.text,
+      ranges: {},
+      dateCandidates: candidates,
+    };
   }
-  const date = findField('expiresOn', EXPIRY)?.replace(/\D/g, '-');
-  const expiresOn = date && isValid(parseISO(date)) ? date : undefined;
-  return {
-    title: findField('title', TITLE),
-    place: findField('place', PLACE),
-    code: findField('code', CODE)?.replace(/\D/g, ''),
-    expiresOn,
-    confidence: { expiresOn: expiresOn ? 0.95 : 0 },
-    isYearInferred: false,
-    normalizedText,
-    ranges,
-    dateCandidates: expiresOn ? [expiresOn] : [],
+
+  const labelledPlace = findLabelledPlace(parsed);
+  const productLines = findProductLines(parsed, {
+    labelledPlace,
+    code,
+    expiry,
+  });
+  const place = labelledPlace ?? inferPlace(parsed, productLines, code);
+  const title = limitLength(
+    selectTitle(parsed, { productLine: productLines.title, place, code }),
+    MAX_TITLE_LENGTH,
+  );
+
+  const result: ExtractionResult = {
+    confidence: { expiresOn: confidence },
+    isYearInferred,
+    normalizedText: parsed.text,
+    ranges: {},
+    dateCandidates: candidates,
   };
+  const fields: [ExtractedField, Span | undefined][] = [
+    ['title', title],
+    ['place', place],
+    ['code', code],
+    ['expiresOn', expiry],
+  ];
+  for (const [field, span] of fields) {
+    if (span?.text) {
+      result[field] = span.text;
+      result.ranges[field] = { start: span.start, end: span.end };
+    }
+  }
+  return result;
 }

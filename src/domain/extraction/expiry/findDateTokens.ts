@@ -1,0 +1,100 @@
+import type { CalendarDate } from '../../../types/benefit.types';
+import type { TextRange } from '../../../types/extraction.types';
+import type { ParsedText } from '../text/parseText';
+import { findMatches } from '../text/patterns';
+import { repairDigits } from '../text/repairDigits';
+import { getTextBefore, removeOverlaps } from '../text/spans';
+import { getMonthNumber, parseWeekday } from './calendar';
+import { DATE_FORMATS, type DateParts } from './dateFormats';
+
+/** Text in the form of a date. */
+export interface DateToken extends TextRange {
+  readings: DateParts[];
+  needsCue: boolean;
+  /** 0 is Sunday. */
+  weekday?: number;
+  /** The offset after the weekday and time that follow the date. */
+  suffixEnd: number;
+}
+
+const CONTEXT_LENGTH = 48;
+// ".(금) 23시 59분" or " at 11:59pm PT"
+const WEEKDAY_AND_TIME =
+  /^(?:\.? ?\( ?([일월화수목금토]|sun|mon|tue|wed|thu|fri|sat)[a-z요일.]{0,6} ?\)| ([일월화수목금토])요일)?(?:,? ?(?:at |오전 ?|오후 ?|밤 ?|낮 ?|저녁 ?)?(?:\d\d?(?:(?::\d\d){1,2}(?: ?[ap]m)?| ?[ap]m|시(?: ?\d\d?분)?)(?: [A-Z]{1,3}T\b)?|자정|정오))?/i;
+// "Wednesday, " before a date
+const LEADING_WEEKDAY =
+  /\b(sun|mon|tue|wed|thu|fri|sat)(?:s|rs?|nes|ur)?(?:day)?[.,]{0,2} (?:the )?$/i;
+// "–19, 2027" after "Sept. 9", or " ~ 15일" after "3월 1일"
+const DAY_ONLY_RANGE_END =
+  /^( ?[~–-] ?| ?부터 | (?:to|through|thru) )(\d\d?)(?:일|st|nd|rd|th|(?![\d%A-Za-z가-힣]|[:./,-]\d| ?[%월]| (?:off|days?|[ap]m)\b))(?:,? (20\d\d))?/;
+// "CVV"
+const PAYMENT_CARD =
+  /\b(?:cv[vc]2?|mm ?\/ ?yy|(?:visa|mastercard) (?:e?gift|prepaid|reward)|prepaid (?:visa|mastercard))\b/i;
+
+type DateMatch = Omit<DateToken, 'weekday' | 'suffixEnd'>;
+
+function createToken(
+  text: string,
+  { start, end, readings, needsCue }: DateMatch,
+): DateToken {
+  const suffix = WEEKDAY_AND_TIME.exec(text.slice(end, end + CONTEXT_LENGTH));
+  const weekdayName =
+    suffix?.[1] ??
+    suffix?.[2] ??
+    LEADING_WEEKDAY.exec(getTextBefore(text, start, CONTEXT_LENGTH))?.[1];
+  return {
+    start,
+    end,
+    readings,
+    needsCue,
+    weekday: weekdayName ? parseWeekday(weekdayName) : undefined,
+    suffixEnd: end + (suffix?.[0].length ?? 0),
+  };
+}
+
+function findDayOnlyRangeEnd(
+  text: string,
+  { suffixEnd, readings }: DateToken,
+): DateToken[] {
+  const match = DAY_ONLY_RANGE_END.exec(
+    text.slice(suffixEnd, suffixEnd + CONTEXT_LENGTH),
+  );
+  if (!match || Number(match[2]) <= readings[0].day) {
+    return [];
+  }
+  const year = match[3] ? Number(match[3]) : readings[0].year;
+  return [
+    createToken(text, {
+      start: suffixEnd + match[1].length,
+      end: suffixEnd + match[0].length,
+      readings: [{ year, month: readings[0].month, day: Number(match[2]) }],
+      needsCue: true,
+    }),
+  ];
+}
+
+/** Returns the tokens in text order. */
+export function findDateTokens(
+  { maskedText, isKorean }: ParsedText,
+  today: CalendarDate,
+): DateToken[] {
+  const text = repairDigits(maskedText);
+  const context = {
+    isKorean,
+    isPaymentCard: PAYMENT_CARD.test(text),
+    currentMonth: getMonthNumber(today),
+  };
+  const matches = DATE_FORMATS.flatMap(({ pattern, parse, needsCue = false }) =>
+    findMatches(pattern, text).map(match => ({
+      start: match.index,
+      end: match.index + match[0].length,
+      readings: parse(match.slice(1), context),
+      needsCue,
+    })),
+  );
+  const tokens = removeOverlaps(matches).map(match => createToken(text, match));
+  return removeOverlaps([
+    ...tokens,
+    ...tokens.flatMap(token => findDayOnlyRangeEnd(text, token)),
+  ]);
+}

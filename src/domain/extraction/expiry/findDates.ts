@@ -1,0 +1,129 @@
+import { getDay, parseISO } from 'date-fns';
+import type { CalendarDate } from '../../../types/benefit.types';
+import type { TextRange } from '../../../types/extraction.types';
+import type { ParsedText } from '../text/parseText';
+import { createCalendarDate, getYearNumber } from './calendar';
+import type { DateParts } from './dateFormats';
+import { findDateTokens, type DateToken } from './findDateTokens';
+import { getDateRole, isDateRange, type DateRole } from './getDateRole';
+
+export interface DateMention extends TextRange {
+  role: DateRole;
+  /** Empty for an impossible date; two entries for an ambiguous one. */
+  dates: CalendarDate[];
+  isYearInferred: boolean;
+}
+
+/** A year further from today than this is a misreading or no date at all. */
+const MAX_YEAR_DISTANCE = 11;
+/** February 29 can be four years ahead. */
+const UPCOMING_YEAR_OFFSETS = [0, 1, 2, 3, 4];
+const WEEKDAY_YEAR_OFFSETS = [0, 1];
+
+function filterByWeekday(
+  dates: CalendarDate[],
+  weekday: number | undefined,
+): CalendarDate[] {
+  return weekday === undefined
+    ? []
+    : dates.filter(date => getDay(parseISO(date)) === weekday);
+}
+
+/** The stated weekday selects the year; otherwise the first occurrence from `anchor` on. */
+function inferDate(
+  { month, day }: DateParts,
+  weekday: number | undefined,
+  anchor: CalendarDate,
+): CalendarDate | undefined {
+  const getDates = (yearOffsets: number[]) =>
+    yearOffsets.flatMap(
+      offset =>
+        createCalendarDate(getYearNumber(anchor) + offset, month, day) ?? [],
+    );
+  return (
+    filterByWeekday(getDates(WEEKDAY_YEAR_OFFSETS), weekday)[0] ??
+    getDates(UPCOMING_YEAR_OFFSETS).find(date => date >= anchor)
+  );
+}
+
+/** "25/03/2027" proves that the other dates of its text are day-first. */
+function findProvenOrder(tokens: DateToken[]): DateParts['order'] {
+  const orders = new Set(
+    tokens.flatMap(({ readings, needsCue }) => {
+      const possibleReadings = readings.filter(({ month }) => month <= 12);
+      return !needsCue && possibleReadings.length === 1
+        ? (possibleReadings[0].order ?? [])
+        : [];
+    }),
+  );
+  return orders.size === 1 ? [...orders][0] : undefined;
+}
+
+function resolveToken(
+  token: DateToken,
+  provenOrder: DateParts['order'],
+  anchor: CalendarDate,
+): CalendarDate[] {
+  const dates = token.readings
+    .filter(({ order }) => !order || !provenOrder || order === provenOrder)
+    .flatMap(
+      parts =>
+        (parts.year === undefined
+          ? inferDate(parts, token.weekday, anchor)
+          : createCalendarDate(parts.year, parts.month, parts.day)) ?? [],
+    )
+    .filter(
+      date =>
+        Math.abs(getYearNumber(date) - getYearNumber(anchor)) <=
+        MAX_YEAR_DISTANCE,
+    );
+  if (dates.length < 2) {
+    return dates;
+  }
+  const datesOnWeekday = filterByWeekday(dates, token.weekday);
+  const distinctDates = [
+    ...new Set(datesOnWeekday.length > 0 ? datesOnWeekday : dates),
+  ];
+  // A date without a year is month-first, which is the first reading.
+  return token.readings[0].year === undefined
+    ? distinctDates.slice(0, 1)
+    : distinctDates;
+}
+
+/** Returns each date of the text with its role, in text order. */
+export function findDates(
+  parsed: ParsedText,
+  today: CalendarDate,
+): DateMention[] {
+  const tokens = findDateTokens(parsed, today);
+  const provenOrder = findProvenOrder(tokens);
+  const mentions: DateMention[] = [];
+  let issueDate: CalendarDate | undefined;
+  tokens.forEach((token, index) => {
+    const role = getDateRole(parsed, tokens, index);
+    if (!role) {
+      return;
+    }
+    const previous = mentions.at(-1);
+    const isRangeEnd = isDateRange(parsed.maskedText, tokens[index - 1], token);
+    const rangeStart =
+      isRangeEnd && !previous?.isYearInferred ? previous?.dates[0] : undefined;
+    const dates = resolveToken(
+      token,
+      provenOrder,
+      rangeStart ?? issueDate ?? today,
+    );
+    const isYearInferred = token.readings[0].year === undefined && !rangeStart;
+    if (role === 'issue' && !isYearInferred && dates.length === 1) {
+      issueDate ??= dates[0];
+    }
+    mentions.push({
+      start: token.start,
+      end: token.end,
+      role,
+      dates,
+      isYearInferred,
+    });
+  });
+  return mentions;
+}

@@ -1,0 +1,160 @@
+import type { CalendarDate } from '../../../types/benefit.types';
+import { getSegments, type ParsedText } from '../text/parseText';
+import { selectFirst } from '../text/patterns';
+import type { Span } from '../text/spans';
+import type { DateMention } from './findDates';
+import { findRelativeExpiry } from './findRelativeExpiry';
+import type { DateRole } from './getDateRole';
+
+export interface ExpirySelection {
+  /** `text` is the date as YYYY-MM-DD. */
+  expiry?: Span;
+  confidence: number;
+  isYearInferred: boolean;
+  candidates: CalendarDate[];
+}
+
+interface ExpiryContext {
+  parsed: ParsedText;
+  mentions: DateMention[];
+  today: CalendarDate;
+}
+
+interface ExpiryRule {
+  confidence: number;
+  /** Returns the mentions that compete. Several distinct dates leave the field empty. */
+  findMentions(context: ExpiryContext): DateMention[];
+}
+
+const MAX_CANDIDATE_COUNT = 4;
+const INFERRED_YEAR_CONFIDENCE = 0.5;
+const NON_EXPIRY_ROLES: DateRole[] = ['start', 'issue', 'unrelated'];
+// "never expires"
+const NO_EXPIRY =
+  /기[간한][은이 :]{0,3}(?:제한 ?)?없|무기한|\b(?:never|not|n['’]t) expire|\bno expir/i;
+// "당첨"
+const CONTEST = /응모|당첨|추첨|참여해 ?주/;
+
+function filterByRole(
+  { mentions }: ExpiryContext,
+  role: DateRole,
+): DateMention[] {
+  return mentions.filter(mention => mention.role === role);
+}
+
+/** With several coupons in one text, every field describes the first. */
+function createFirstMentionRule(
+  role: DateRole,
+  confidence: number,
+): ExpiryRule {
+  return {
+    confidence,
+    findMentions: context => filterByRole(context, role).slice(0, 1),
+  };
+}
+
+function findPeriodFromIssue({
+  parsed,
+  mentions,
+}: ExpiryContext): DateMention[] {
+  const issue = selectFirst(['issue', 'start'], role =>
+    mentions.find(mention => mention.role === role && !mention.isYearInferred),
+  );
+  return (issue?.dates ?? [])
+    .flatMap(
+      issueDate => findRelativeExpiry(parsed.maskedText, issueDate) ?? [],
+    )
+    .map(({ start, end, date }) => ({
+      start,
+      end,
+      dates: [date],
+      role: 'statedExpiry',
+      isYearInferred: false,
+    }));
+}
+
+function findDeadlines(context: ExpiryContext): DateMention[] {
+  return NO_EXPIRY.test(context.parsed.text)
+    ? []
+    : filterByRole(context, 'deadline');
+}
+
+function findPromotionEnd(context: ExpiryContext): DateMention[] {
+  const hasOwnValidity =
+    getSegments(context.parsed, 'expiry').length > 0 ||
+    findRelativeExpiry(context.parsed.maskedText, context.today) !== undefined;
+  return hasOwnValidity || CONTEST.test(context.parsed.text)
+    ? []
+    : filterByRole(context, 'promotionEnd');
+}
+
+/** A future date on a line of its own is an expiry whose label was not recognized. */
+function findStandaloneDates(context: ExpiryContext): DateMention[] {
+  return filterByRole(context, 'standalone').filter(
+    ({ dates, isYearInferred }) =>
+      !isYearInferred && dates.some(date => date > context.today),
+  );
+}
+
+/** The first rule that finds a mention decides, even if its date is impossible. */
+const EXPIRY_RULES: ExpiryRule[] = [
+  createFirstMentionRule('updatedExpiry', 0.95),
+  createFirstMentionRule('labelledExpiry', 0.95),
+  createFirstMentionRule('statedExpiry', 0.9),
+  createFirstMentionRule('registrationDeadline', 0.8),
+  { confidence: 0.7, findMentions: findPeriodFromIssue },
+  { confidence: 0.7, findMentions: findDeadlines },
+  { confidence: 0.6, findMentions: findPromotionEnd },
+  { confidence: 0.6, findMentions: findStandaloneDates },
+];
+
+function listCandidates(
+  { parsed, mentions, today }: ExpiryContext,
+  bestDates: CalendarDate[],
+): CalendarDate[] {
+  // The text may be days old, so a period counted from today is only a suggestion.
+  const relativeExpiry =
+    bestDates.length === 0
+      ? findRelativeExpiry(parsed.maskedText, today)
+      : undefined;
+  const otherDates = mentions
+    .filter(({ role }) => !NON_EXPIRY_ROLES.includes(role))
+    .flatMap(({ dates }) => dates)
+    .filter(date => date >= today);
+  const candidates = [
+    ...bestDates,
+    ...(relativeExpiry ? [relativeExpiry.date] : []),
+    ...otherDates,
+  ];
+  return [...new Set(candidates)].slice(0, MAX_CANDIDATE_COUNT);
+}
+
+export function selectExpiry(
+  parsed: ParsedText,
+  mentions: DateMention[],
+  today: CalendarDate,
+): ExpirySelection {
+  const context = { parsed, mentions, today };
+  const decision = selectFirst(EXPIRY_RULES, ({ confidence, findMentions }) => {
+    const matches = findMentions(context);
+    return matches.length > 0 ? { confidence, matches } : undefined;
+  });
+  const bestDates = [
+    ...new Set(decision?.matches.flatMap(({ dates }) => dates)),
+  ];
+  const candidates = listCandidates(context, bestDates);
+  if (
+    !decision ||
+    bestDates.length !== 1 ||
+    decision.matches[0].dates.length === 0
+  ) {
+    return { confidence: 0, isYearInferred: false, candidates };
+  }
+  const { start, end, isYearInferred } = decision.matches[0];
+  return {
+    expiry: { text: bestDates[0], start, end },
+    confidence: isYearInferred ? INFERRED_YEAR_CONFIDENCE : decision.confidence,
+    isYearInferred,
+    candidates,
+  };
+}

@@ -1,0 +1,115 @@
+import type { TextRange } from '../../../types/extraction.types';
+import { LABELS, type LabelKind } from '../data/labels';
+import { createMisreadIndex, findMisreadWord } from './misreadIndex';
+import {
+  createPhraseIndex,
+  findPhrases,
+  type PhraseMatch,
+} from './phraseIndex';
+import { getTextBefore, removeOverlaps } from './spans';
+
+/** The range includes the colon or space after the label. */
+export interface Label extends TextRange {
+  kind: LabelKind;
+  /** False for a label word inside a sentence, as in "쿠폰번호를 입력하세요". */
+  isHeading: boolean;
+}
+
+interface LabelDefinition {
+  kind: LabelKind;
+  isDistinct: boolean;
+}
+
+const CONTEXT_LENGTH = 24;
+// "(교환처) : " after "사용처", or "1 : " after "쿠폰번호"
+const COLON_SUFFIX =
+  /^(?: ?\([^()]{1,14}\)|\/[가-힣A-Za-z ]{2,12}| ?\d(?= ?:\D))?[.\]>】]?(?: ?#)?\s?[:;]\s?/;
+// "]" and the line end after "[상품명"
+const COLUMN_SUFFIX = /^(?:[.\]>】]?(?: ?#)?(?:\t|$| [|ㅣ│] )|[\]】] ?)/;
+// "는 " after "사용처"
+const WORD_SUFFIX = /^(?:[은는.]? |(?=[\d[(~#]))/;
+// "에서" after "교환처"
+const PARTICLE =
+  /^(?:[을를이가의와과도로만별](?![가-힣])|에서|에[는 ]|으로|로부터|부터|까지|입니다|이내|내에?(?![가-힣]))/;
+// "▶ " or "1. " at the start of a line
+const LINE_PREFIX = /^(?:\d{1,2}[.)]|[oㅇ] )?[^0-9A-Za-z가-힣]*$/;
+// " / " between two fields of one line
+const FIELD_BOUNDARY = /(?:[^A-Za-z ] ?|[Yy]our )$/;
+// "유호기간" in "유호기간 : 2027.03.05"
+const FIRST_WORD = /^([^0-9A-Za-z가-힣]{0,3})([^\s:]{3,6})(?:\s?:\s?|\s|$)/;
+
+const ENTRIES = (Object.keys(LABELS) as LabelKind[]).flatMap(kind =>
+  (['distinct', 'common'] as const).flatMap(group =>
+    (LABELS[kind][group]?.split(',') ?? []).map(
+      (label): [string, LabelDefinition] => [
+        label.trim(),
+        { kind, isDistinct: group === 'distinct' },
+      ],
+    ),
+  ),
+);
+const LABEL_INDEX = createPhraseIndex(ENTRIES);
+const MISREAD_LABEL_INDEX = createMisreadIndex(
+  ENTRIES.filter(([, { isDistinct }]) => isDistinct),
+);
+
+function parseLabel(
+  line: string,
+  { start, end, value }: PhraseMatch<LabelDefinition>,
+): Label[] {
+  const before = getTextBefore(line, start, CONTEXT_LENGTH);
+  const after = line.slice(end, end + CONTEXT_LENGTH);
+  const isLineStart = LINE_PREFIX.test(before);
+  const isCellStart = isLineStart || before.endsWith('\t');
+  const createLabel = (suffix: string, isHeading: boolean) => [
+    { kind: value.kind, start, end: end + suffix.length, isHeading },
+  ];
+
+  const colon = COLON_SUFFIX.exec(after);
+  if (
+    colon &&
+    (value.isDistinct || isLineStart || FIELD_BOUNDARY.test(before))
+  ) {
+    return createLabel(colon[0], true);
+  }
+  const columnGap = COLUMN_SUFFIX.exec(after);
+  if (columnGap && (value.isDistinct || isCellStart)) {
+    return createLabel(columnGap[0], isCellStart);
+  }
+  if (!value.isDistinct) {
+    return [];
+  }
+  const wordEnd = WORD_SUFFIX.exec(after);
+  if (wordEnd) {
+    return createLabel(wordEnd[0], isCellStart);
+  }
+  // Recognition drops spaces, as in "교환처스타벅스".
+  return isLineStart && !PARTICLE.test(after) ? createLabel('', true) : [];
+}
+
+function findMisreadLabel(line: string): Label[] {
+  const match = FIRST_WORD.exec(line);
+  const definition = match && findMisreadWord(MISREAD_LABEL_INDEX, match[2]);
+  return definition
+    ? [
+        {
+          kind: definition.kind,
+          start: match[1].length,
+          end: match[0].length,
+          isHeading: true,
+        },
+      ]
+    : [];
+}
+
+/** Returns the labels of one line in order, with offsets in `line`. */
+export function findLabels(line: string): Label[] {
+  const labels = findPhrases(LABEL_INDEX, line).flatMap(match =>
+    parseLabel(line, match),
+  );
+  const startsWithLabel =
+    labels.length > 0 && LINE_PREFIX.test(line.slice(0, labels[0].start));
+  return removeOverlaps(
+    startsWithLabel ? labels : [...findMisreadLabel(line), ...labels],
+  );
+}

@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { CalendarDate } from '../../src/types/benefit.types';
+import type { ExtractedField } from '../../src/types/extraction.types';
+
+export interface ExtractionCase {
+  id: string;
+  referenceDate: CalendarDate;
+  text: string;
+  /** An array lists equal answers, null requires an empty field, a missing key is not scored. */
+  expected: Partial<Record<ExtractedField, string | (string | null)[] | null>>;
+}
+
+export const CASE_SETS = ['core'];
+
+export function loadCases(setName: string): ExtractionCase[] {
+  const path = join(__dirname, '../fixtures/extraction', `${setName}.jsonl`);
+  return readFileSync(path, 'utf8')
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line));
+}
