@@ -6,7 +6,7 @@ import limits
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import (
-    EmailStr,
+    AfterValidator,
     Field,
     FilePath,
     NonNegativeInt,
@@ -18,6 +18,7 @@ from pydantic import (
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from app.database import parse_database_url
+from app.email_address import normalize_email
 
 # The mobile app abandons a request after 15 seconds.
 TimeoutSeconds = Annotated[float, Field(gt=0, le=10)]
@@ -71,7 +72,8 @@ class SmtpSettings(EnvironmentSettings):
     ca_file: FilePath | None = None
     username: str
     password: SecretStr
-    from_address: EmailStr
+    from_address: Annotated[str, AfterValidator(normalize_email)]
+    pool_size: PositiveInt = 10
     timeout_seconds: TimeoutSeconds = 8
 
 

@@ -14,6 +14,7 @@ from app.auth.ip_rate_limiter import IpRateLimiter
 from app.auth.session_tokens import verify_session_token
 from app.config import Settings
 from app.database import Database
+from app.email_sender import EmailSender
 from app.errors import InvalidSessionTokenError
 
 bearer_scheme = HTTPBearer(scheme_name="SessionToken", bearerFormat="JWT", auto_error=False)
@@ -25,6 +26,7 @@ class Services:
     database: Database
     accounts: AccountService
     email_codes: EmailCodeService
+    email_sender: EmailSender
     apple_client: AppleClient
     ip_rate_limiter: IpRateLimiter
 

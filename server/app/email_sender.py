@@ -1,16 +1,16 @@
 """Delivery of sign-in e-mails."""
 
 import asyncio
-import ssl
-from email.message import EmailMessage
+from email.mime.text import MIMEText
 from email.utils import formataddr, formatdate, make_msgid
 from typing import Protocol
 
-import aiosmtplib
+from aiosmtplib import SMTPException
 
 from app.auth.sign_in_email import SignInEmail
 from app.config import SmtpSettings
 from app.errors import ServiceUnavailableError
+from app.smtp_pool import SmtpPool
 
 SENDER_NAME = "Tillday"
 
@@ -19,42 +19,37 @@ class EmailSender(Protocol):
     async def send_email(self, email: SignInEmail) -> None:
         """Deliver `email`, or raise ServiceUnavailableError."""
 
+    def close(self) -> None:
+        """Release the sender's resources at shutdown."""
+
+
+def build_message(email: SignInEmail, from_address: str) -> bytes:
+    # MIMEText is several times faster than EmailMessage, which parses every header it is given.
+    message = MIMEText(email.render_body(), "plain", "utf-8")
+    message["From"] = formataddr((SENDER_NAME, from_address))
+    message["To"] = email.recipient
+    message["Subject"] = email.render_subject()
+    message["Date"] = formatdate(usegmt=True)
+    message["Message-ID"] = make_msgid(domain=from_address.rpartition("@")[2])
+    message["Auto-Submitted"] = "auto-generated"
+    message["Content-Language"] = email.language
+    return message.as_bytes()
+
 
 class SmtpEmailSender:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
-        self._sender_domain = settings.from_address.rpartition("@")[2]
-        self._tls_context = ssl.create_default_context(cafile=settings.ca_file)
+        self._pool = SmtpPool(settings)
 
     async def send_email(self, email: SignInEmail) -> None:
-        settings = self._settings
+        from_address = self._settings.from_address
+        message = build_message(email, from_address)
         try:
             # aiosmtplib's own timeout applies to each command, not to the whole exchange.
-            async with asyncio.timeout(settings.timeout_seconds):
-                await aiosmtplib.send(
-                    self._build_message(email),
-                    sender=settings.from_address,
-                    recipients=[email.recipient],
-                    hostname=settings.host,
-                    port=settings.port,
-                    username=settings.username,
-                    password=settings.password.get_secret_value(),
-                    local_hostname=self._sender_domain,
-                    use_tls=settings.tls_mode == "implicit",
-                    start_tls=settings.tls_mode == "starttls",
-                    tls_context=self._tls_context,
-                )
-        except (aiosmtplib.SMTPException, OSError) as error:
+            async with asyncio.timeout(self._settings.timeout_seconds):
+                await self._pool.send_message(from_address, email.recipient, message)
+        except (SMTPException, OSError) as error:
             raise ServiceUnavailableError("SMTP") from error
 
-    def _build_message(self, email: SignInEmail) -> EmailMessage:
-        message = EmailMessage()
-        message["From"] = formataddr((SENDER_NAME, self._settings.from_address))
-        message["To"] = email.recipient
-        message["Subject"] = email.render_subject()
-        message["Date"] = formatdate(usegmt=True)
-        message["Message-ID"] = make_msgid(domain=self._sender_domain)
-        message["Auto-Submitted"] = "auto-generated"
-        message.set_content(email.render_body(), cte="quoted-printable")
-        message["Content-Language"] = email.language
-        return message
+    def close(self) -> None:
+        self._pool.close()

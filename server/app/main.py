@@ -34,6 +34,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     finally:
         cleanup_task.cancel()
         await asyncio.wait([cleanup_task])
+        services.email_sender.close()
         await services.database.close()
 
 
@@ -57,6 +58,7 @@ def create_app(settings: Settings, email_sender: EmailSender, apple_client: Appl
         database=database,
         accounts=AccountService(database),
         email_codes=EmailCodeService(settings, database, email_sender),
+        email_sender=email_sender,
         apple_client=apple_client,
         ip_rate_limiter=IpRateLimiter(settings.ip_rate_limit),
     )

@@ -15,6 +15,9 @@ class ConsoleEmailSender:
         self._emails.appendleft(email)
         print(f"Sign-in code for {email.recipient}: {email.code}", flush=True)
 
+    def close(self) -> None:
+        self._emails.clear()
+
     def find_last_email(self, recipient: str | None) -> SignInEmail | None:
         """Return the newest e-mail to `recipient`, or to anyone when `recipient` is None."""
         return next((email for email in self._emails if recipient in (None, email.recipient)), None)

@@ -1,4 +1,4 @@
-"""Creates, links and deletes accounts."""
+"""Resolves Apple identities to accounts, and deletes accounts."""
 
 from contextlib import suppress
 from uuid import UUID
@@ -14,10 +14,6 @@ from app.database import Database
 class AccountService:
     def __init__(self, database: Database) -> None:
         self._database = database
-
-    async def upsert_email_account(self, email: str) -> Account:
-        result = await self._database.execute(statements.UPSERT_BY_EMAIL, {"address": email})
-        return Account.model_validate(result.one())
 
     async def upsert_apple_account(self, identity: AppleIdentity) -> Account:
         """Match by subject, then by verified address, else create an account without one."""

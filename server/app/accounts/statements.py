@@ -5,18 +5,16 @@ from sqlalchemy.dialects.postgresql import insert
 
 from app.models import AccountRecord, EmailCodeRecord
 
-_insert_account = insert(AccountRecord).returning(AccountRecord)
+_insert_account = insert(AccountRecord)
 
-# DO NOTHING would return no row for an existing account, so the upserts rewrite their key.
-UPSERT_BY_EMAIL = _insert_account.values(email=bindparam("address")).on_conflict_do_update(
-    index_elements=[AccountRecord.email], set_={"email": _insert_account.excluded.email}
-)
-
-UPSERT_BY_APPLE_SUBJECT = _insert_account.values(
-    apple_subject=bindparam("subject")
-).on_conflict_do_update(
-    index_elements=[AccountRecord.apple_subject],
-    set_={"apple_subject": _insert_account.excluded.apple_subject},
+# DO NOTHING would return no row for an existing account, so the upsert rewrites its key.
+UPSERT_BY_APPLE_SUBJECT = (
+    _insert_account.values(apple_subject=bindparam("subject"))
+    .on_conflict_do_update(
+        index_elements=[AccountRecord.apple_subject],
+        set_={"apple_subject": _insert_account.excluded.apple_subject},
+    )
+    .returning(AccountRecord)
 )
 
 SELECT_BY_APPLE_SUBJECT = select(AccountRecord).where(

@@ -9,7 +9,7 @@ from datetime import timedelta
 from sqlalchemy import Interval, bindparam, case, delete, func, null, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from app.models import EmailCodeRecord
+from app.models import AccountRecord, EmailCodeRecord
 
 SEND_WINDOW = timedelta(days=1)
 
@@ -68,7 +68,7 @@ CANCEL_UNDELIVERED_CODE = (
 )
 
 # Counts the attempt and clears a matching digest. Returns no row without a usable code.
-ATTEMPT_CODE = (
+_attempt = (
     update(EmailCodeRecord)
     .where(
         _matches_address,
@@ -80,7 +80,19 @@ ATTEMPT_CODE = (
         attempt_count=EmailCodeRecord.attempt_count + 1,
         code_digest=func.nullif(EmailCodeRecord.code_digest, bindparam("digest")),
     )
-    .returning(EmailCodeRecord.code_digest.is_(None).label("is_consumed"))
+    .returning(EmailCodeRecord.email, EmailCodeRecord.code_digest.is_(None).label("is_consumed"))
+    .cte("attempt")
+)
+
+# Returns the account only when the attempt consumes the code. The upsert is part of the same
+# statement, so a code is never consumed without an account.
+REDEEM_CODE = (
+    insert(AccountRecord)
+    .from_select([AccountRecord.email], select(_attempt.c.email).where(_attempt.c.is_consumed))
+    .on_conflict_do_update(
+        index_elements=[AccountRecord.email], set_={"email": AccountRecord.email}
+    )
+    .returning(AccountRecord)
 )
 
 DELETE_EXPIRED_CODES = delete(EmailCodeRecord).where(

@@ -4,6 +4,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
+from app.accounts.schemas import Account
 from app.auth import email_code_statements as statements
 from app.auth.language import Language
 from app.auth.sign_in_email import SignInEmail
@@ -40,19 +41,19 @@ class EmailCodeService:
             )
             raise
 
-    async def consume_code(self, email: str, code: str) -> None:
-        """Count one attempt, and raise InvalidCodeError unless it consumes the current code."""
+    async def redeem_code(self, email: str, code: str) -> Account:
+        """Count one attempt, and return the account of `email` or raise InvalidCodeError."""
         result = await self._database.execute(
-            statements.ATTEMPT_CODE,
+            statements.REDEEM_CODE,
             {
                 "address": email,
                 "digest": self._compute_digest(email, code),
                 "max_attempts": self._settings.code_max_attempts,
             },
         )
-        is_consumed = result.scalar()
-        if not is_consumed:
+        if (row := result.first()) is None:
             raise InvalidCodeError
+        return Account.model_validate(row)
 
     async def delete_expired_codes(self) -> None:
         await self._database.execute(statements.DELETE_EXPIRED_CODES)

@@ -55,8 +55,7 @@ async def request_email_code(
 @router.post("/email/verify", responses=describe_errors(InvalidCodeError))
 async def verify_email_code(body: EmailVerifyRequest, services: ServicesDep) -> Session:
     """Exchange a one-time code for a session. The first sign-in creates the account."""
-    await services.email_codes.consume_code(body.email, body.code)
-    account = await services.accounts.upsert_email_account(body.email)
+    account = await services.email_codes.redeem_code(body.email, body.code)
     return create_session(account, services.settings)
 
 
