@@ -49,6 +49,10 @@ def create_database(url: URL) -> None:
     execute_database_command(url, "CREATE DATABASE {name}")
 
 
+def drop_database(url: URL) -> None:
+    execute_database_command(url, "DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+
+
 def create_database_if_missing(url: URL) -> None:
     try:
         open_connection(url).close()
@@ -73,4 +77,4 @@ def create_temporary_database(server_url: URL) -> Iterator[URL]:
         migrate_database(url)
         yield url
     finally:
-        execute_database_command(url, "DROP DATABASE {name} WITH (FORCE)")
+        drop_database(url)
