@@ -3,6 +3,7 @@ import type {
   ExtractedField,
   ExtractionResult,
 } from '../../types/extraction.types';
+import { MAX_FIELD_LENGTHS } from '../benefits/detailsSchema';
 import { findDates } from './expiry/findDates';
 import { selectExpiry } from './expiry/selectExpiry';
 import { findProductLines } from './findProductLines';
@@ -12,8 +13,6 @@ import { findLabelledPlace, inferPlace } from './selectPlace';
 import { selectTitle } from './selectTitle';
 import { parseText } from './text/parseText';
 import { sliceSpan, trimSpan, type Span } from './text/spans';
-
-const MAX_TITLE_LENGTH = 80;
 
 function limitLength(
   span: Span | undefined,
@@ -56,7 +55,7 @@ export function extractBenefitFields(
   const place = labelledPlace ?? inferPlace(parsed, productLines, code);
   const title = limitLength(
     selectTitle(parsed, { productLine: productLines.title, place, code }),
-    MAX_TITLE_LENGTH,
+    MAX_FIELD_LENGTHS.title,
   );
 
   const result: ExtractionResult = {

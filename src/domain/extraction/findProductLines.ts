@@ -28,10 +28,10 @@ interface Heading extends Span {
 const MAX_LINE_COUNT = 60;
 const MAX_HEADING_LENGTH = 60;
 const MAX_BRAND_LENGTH = 28;
-/** A shorter Korean line does not fill the width of a card, so it has not wrapped. */
-const MIN_WRAPPED_LENGTH = 14;
-// "라떼" or "Fries". Artwork and icons are recognized as shorter fragments.
-const WORD = /[가-힣] ?[가-힣]|[A-Za-z]{3}/;
+/** A shorter line does not fill the width of a card, so it has not wrapped. */
+const MIN_WRAPPED_LENGTH = { korean: 14, english: 20 };
+// "라떼" or "Fries". Icons are recognized as shorter fragments, and bars as "IllI".
+const WORD = /[가-힣] ?[가-힣]|(?![Iilu]{3})[A-Za-z]{3}/;
 // "\"시험 잘 봐!\"" or "※ 일부 매장 제외"
 const QUOTE_OR_NOTE = /^(?:["“※]|\(광고\)|[-*•·] )|\ufffc|[:?]/;
 // "2027.03.05", "1234 5678" or "080-000-0000"
@@ -43,6 +43,8 @@ const UNFINISHED_LINE =
 const CONTINUATION_LINE = /^(?:[+&]|\([^()]{1,12}\)$)/;
 // "교환권"
 const FINISHED_NAME = /(?:쿠폰|권|할인|증정|께|에게)$/;
+// "Coffee" or "next order"
+const ENGLISH_REMAINDER = /^(?:[A-Za-z]+|[a-z][^.]{0,24})$/;
 
 function toComparable(text: string): string {
   return text.replaceAll(' ', '').toLowerCase();
@@ -129,11 +131,12 @@ function isWrapped(
   ) {
     return false;
   }
-  const fillsWidth =
-    isKorean &&
-    first.text.length >= MIN_WRAPPED_LENGTH &&
-    second.text.length <= first.text.length &&
-    !FINISHED_NAME.test(first.text);
+  const fillsWidth = isKorean
+    ? first.text.length >= MIN_WRAPPED_LENGTH.korean &&
+      second.text.length <= first.text.length &&
+      !FINISHED_NAME.test(first.text)
+    : first.text.length >= MIN_WRAPPED_LENGTH.english &&
+      ENGLISH_REMAINDER.test(second.text);
   return (
     fillsWidth ||
     UNFINISHED_LINE.test(lines[first.lineIndex].text) ||

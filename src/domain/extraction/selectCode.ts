@@ -1,4 +1,5 @@
 import type { TextRange } from '../../types/extraction.types';
+import { MAX_FIELD_LENGTHS } from '../benefits/detailsSchema';
 import type { LabelKind } from './data/labels';
 import { getSegments, type ParsedText } from './text/parseText';
 import { findMatches, joinPatterns, selectFirst } from './text/patterns';
@@ -13,13 +14,14 @@ import {
   type Span,
 } from './text/spans';
 
-const MAX_CODE_LENGTH = 64;
 const CONTEXT_LENGTH = 28;
 const LABELLED_DIGIT_COUNT = { min: 4, max: 24 };
 const UNLABELLED_DIGIT_COUNT = { min: 8, max: 20 };
 
+// " - ", a column gap between two groups, or a line break before the last groups
+const GROUP_SEPARATOR = String.raw`(?: ?[-–]\s?| |(?<=\b\d{4})\t(?=\d{4}\b)|(?<=[ -]\d{4})\n(?=(?:\d{4} )?\d{2,4}(?:\n|$)))`;
 // "9815 - 4066 - 2913". A last group that is a quantity, price or time is left out.
-const DIGIT_GROUPS = String.raw`\d{1,24}(?:(?: ?[-–]\s?| |(?<=\b\d{4})\t(?=\d{4}\b))\d{1,24}){0,23}(?![\dA-Za-z%원매개장잔명회년월일시]|[.,:/]\d)`;
+const DIGIT_GROUPS = String.raw`\d{1,24}(?:${GROUP_SEPARATOR}\d{1,24}){0,23}(?![\dA-Za-z%원매개장잔명회년월일시]|[.,:/]\d)`;
 const DIGIT_RUN = new RegExp(
   String.raw`(?<![\w$£€₩+*]|[\w*]-|\d[.,:/])${DIGIT_GROUPS}`,
   'g',
@@ -36,6 +38,9 @@ const LEADING_WORD =
 // " 칸에 [" or " below at checkout: " between a cue and its code
 const CODE_PREFIX =
   /^(?:[\s:#=[(<"'“‘「【*▶>→–—-]|[\ud800-\udfff]|\d[.)] |[은는을를]|입력(?:란|창)?에?|[칸란창]에|\b(?:is|below|at (?:the )?checkout|online|in[- ]store)\b){1,12}/;
+// "\"welcome\"" or "[봄맞이할인] 입력": quotes mark an ordinary word as a code
+const QUOTED_WORD =
+  /^[\s:]{0,3}["'“‘[]([A-Za-z]{4,24}(?=["'”’])|[가-힣A-Za-z\d]{3,24}(?=["'”’\]][을를]? ?입력))/;
 // "-****" after "9217"
 const MASKED_REMAINDER = /^[ -]?(?:[*●•]{2,}[ -]?[*●•\d]|[Xx]{4})/;
 // "1234-XXXX-XXXX"
@@ -46,9 +51,12 @@ const CODE_WORD =
 // "NEEDED" in "NO CODE NEEDED"
 const ORDINARY_WORD =
   /^(?:NEEDED|REQUIRED|NECESSARY|BELOW|ABOVE|VALID|EXPIRES?|EXP|ONLINE|ONLY|COPY|COPIED|HERE|AND|FOR|THE|THIS|YOUR|WITH|WHEN|WILL|STOP|HELP|PIN|CODE|PROMO|COUPON|NUMBER|APPLIED|APP|NOW|URL|SMS|MMS|QR)$/;
-// "with code", "coupon #" or "번호"
+// "with code" or "코드"
 const CODE_CUE =
-  /(?<!(?:zip|post|postal|area|qr|dress|error|sort|tracking|booking|confirmation|security|style|item|product) )\b(?:promo|bar)?code\b|\b(?:coupon|voucher|promo|certificate|use|enter|apply|quote|mention|(?:register|checkout|till|counter|cashier)(?=:))\b|(?<!상품 ?|QR ?)코드|쿠폰|(?<![가-힣] ?)번호/gi;
+  /(?<!(?:zip|post|postal|area|qr|dress|error|sort|tracking|booking|confirmation|security|style|item|product) )\b(?:promo|bar)?code\b|\b(?:register|checkout|till|counter|cashier):|(?<!상품 ?|QR ?)코드/gi;
+// "coupon #" or "Enter", which also precede ordinary capitalized words
+const WEAK_CODE_CUE =
+  /\b(?:[Cc]oupon|[Vv]oucher|[Pp]romo|[Cc]ertificate|[Uu]se|[Ee]nter|[Aa]pply|[Qq]uote|[Mm]ention|COUPON(?= ?#))\b(?!\n)|(?:쿠폰|(?<![가-힣] ?)번호)(?=[^\n]{0,16}\d)/g;
 // "SAVE20 at checkout" or "[WELCOME] 입력"
 const CODE_BEFORE_CUE =
   /(?<![\w-])([A-Z][A-Z\d-]{3,30})["'”’\])]?(?: at (?:the )?checkout|[을를]? ?(?:입력|등록))/;
@@ -63,6 +71,8 @@ const NON_CODE_NUMBER = joinPatterns(
   /^(?:0\d{1,3}[ -]\d{3,4}[ -]\d{3,4}|0[1-9]\d{7,9}|0\d{4} \d{6})$/,
   // "1588-0000", "1-800-555-0142" or "1300 000 000"
   /^(?:1[568]\d\d[ -]?\d{4}|(?:1[ -])?\d{3}[ -]\d{3}[ -]\d{4}|1[38]00 \d{3} \d{3})$/,
+  // A bank account: "123456-01-234567" or "110-123-456789"
+  /^(?:\d{3,6}-\d{2,3}-\d{6,7}|\d{3}-\d{6}-\d\d-\d{3})$/,
   // A business number "000-00-00000", a ZIP+4 code or "20270305"
   /^(?:\d{3}-\d\d-\d{5}|\d{5}-\d{4}|20[23]\d(?:0\d|1[0-2])[0-3]\d)$/,
 );
@@ -86,7 +96,7 @@ function toWordCode({ chains }: ParsedText, word?: Span): Span | undefined {
   }
   const text = word.text.replace(/\s/g, '');
   const isCode =
-    text.length <= MAX_CODE_LENGTH &&
+    text.length <= MAX_FIELD_LENGTHS.code &&
     CODE_WORD.test(text) &&
     ![ORDINARY_WORD, MASKED_GROUP, MEASUREMENT].some(pattern =>
       pattern.test(text),
@@ -95,11 +105,18 @@ function toWordCode({ chains }: ParsedText, word?: Span): Span | undefined {
   return isCode ? { ...word, text } : undefined;
 }
 
-/** Reads the code that follows a label or cue ending at `offset`. */
-function readCodeAt(parsed: ParsedText, offset: number): Span | undefined {
+/** Reads the code after a label or cue that ends at `offset`, up to `limit`. */
+function readCodeAt(
+  parsed: ParsedText,
+  offset: number,
+  limit = Infinity,
+): Span | undefined {
   const { maskedText } = parsed;
   const window = createSpan(
-    maskedText.slice(offset, offset + MAX_CODE_LENGTH + CONTEXT_LENGTH),
+    maskedText.slice(
+      offset,
+      Math.min(limit, offset + MAX_FIELD_LENGTHS.code + CONTEXT_LENGTH),
+    ),
     offset,
   );
   const value = removePrefix(window, CODE_PREFIX);
@@ -113,7 +130,8 @@ function readCodeAt(parsed: ParsedText, offset: number): Span | undefined {
   const code =
     digits && !spacedGroups
       ? toNumericCode(digits, LABELLED_DIGIT_COUNT)
-      : toWordCode(parsed, spacedGroups ?? matchSpan(value, LEADING_WORD));
+      : (toWordCode(parsed, spacedGroups ?? matchSpan(value, LEADING_WORD)) ??
+        matchSpan(window, QUOTED_WORD));
   return code &&
     !MASKED_REMAINDER.test(
       maskedText.slice(code.end, code.end + CONTEXT_LENGTH),
@@ -124,7 +142,9 @@ function readCodeAt(parsed: ParsedText, offset: number): Span | undefined {
 
 function findLabelledCodes(parsed: ParsedText, kind: LabelKind): Span[] {
   return getSegments(parsed, kind).flatMap(
-    ({ start }) => readCodeAt(parsed, start) ?? [],
+    ({ start, end }) =>
+      readCodeAt(parsed, start, parsed.text[end] === '\t' ? end : undefined) ??
+      [],
   );
 }
 
@@ -136,8 +156,11 @@ function isNonCodeNumber(
 }
 
 function findCodeInSentence(parsed: ParsedText): Span | undefined {
+  const cues = [CODE_CUE, WEAK_CODE_CUE].flatMap(pattern =>
+    findMatches(pattern, parsed.maskedText),
+  );
   return (
-    selectFirst(findMatches(CODE_CUE, parsed.maskedText), cue => {
+    selectFirst(cues, cue => {
       const code = readCodeAt(parsed, cue.index + cue[0].length);
       return code && !isNonCodeNumber(parsed, code) ? code : undefined;
     }) ??

@@ -39,6 +39,8 @@ const NOT_A_NAME = joinPatterns(
 
 // "Harbor & Pine" or "Bank of Leeds"
 const NAME = String.raw`[A-Z][\wÀ-ž'’+-]{0,20}(?:\.com|&[A-Z])?(?: (?:& |and |of |\+ )?[A-Z][\wÀ-ž'’+-]{0,20}){0,3}`;
+const BUSINESS_TYPE =
+  'Bakery|Bar|Barbers|Bistro|Books|Boutique|Brewery|Caf[eé]|Cinemas?|Deli|Diner|Grill|Gym|Hotel|Inn|Kitchen|Market|Pharmacy|Pizzeria|Restaurant|Roasters|Salon|Spa|Studio';
 // "Your " before a name
 const DETERMINER =
   /^(?:(?:Your|An?|This|Our|My|Enjoy|Use|Get|Here['’]s|YOUR) ){1,2}/;
@@ -64,6 +66,8 @@ const PHRASE_PATTERNS = [
     String.raw`\b(?:[Rr]edeem(?:able|ed)?|[Vv]alid|[Uu]se|[Ss]pend)(?: it| only| this)? at (?:any |all |participating )*(${NAME})`,
     'g',
   ),
+  // "Serenity Day Spa" on a line of its own
+  new RegExp(String.raw`^(${NAME} (?:${BUSINESS_TYPE}))$`, 'gm'),
   // "Bookhaven gift card" or "your next TiffinBox order"
   new RegExp(
     String.raw`\b(${NAME}) (?:(?:e-?)?[Gg]ift ?(?:[Cc]ard|[Vv]oucher|[Cc]ertificate)|(?:travel )?voucher|coupon|order\b|purchase|app\b|stores?\b|account|reward)`,
@@ -79,6 +83,8 @@ const PHRASE_PATTERNS = [
     String.raw`\b(?:at|from|[Ww]elcome to|joining|choosing|visiting|(?:shopping|dining) with) (${NAME})`,
     'g',
   ),
+  // "Love, Gorman"
+  new RegExp(String.raw`\b(?:Love|Regards|Cheers|Sincerely),\s(${NAME})`, 'g'),
   // "안녕하세요, 모모헤어입니다"
   /(?:^|안녕하세요[.,!~ ]{1,3}|님[.,! ]{1,2})([가-힣A-Za-z\d&]{2,12}(?: [가-힣]{1,8})?) ?입니다/gm,
   // "느린오후 연남점에서"
@@ -88,9 +94,9 @@ const PHRASE_PATTERNS = [
 // " 아메리카노 교환권" after a chain
 const PRODUCT_AFTER_CHAIN =
   /^[^\n.!]{0,24}(?:[환품액원]권|기프티콘|쿠폰|아메리카노|기프트)|^ (?:e-?)?(?:gift|voucher)/i;
-// "결고운뷰티 앱 전용"
+// "결고운뷰티 앱 전용" or "카페 느린오후에서"
 const KOREAN_CHANNEL =
-  /^([가-힣A-Za-z]{2,12}) (?:앱|온라인몰|공식몰|전 ?매장|매장에서)/gm;
+  /^((?:[가-힣]{2,6}(?<![님은는이]|까지) )??[가-힣A-Za-z]{2,12})(?: (?:앱|온라인몰|공식몰|전 ?매장|매장에서)|에서 |[을를] (?:찾아|이용해|방문해))/gm;
 
 function cleanName(parsed: ParsedText, value: Span): Span | undefined {
   const unscoped = removePrefix(
@@ -150,9 +156,10 @@ export function findLabelledPlace(parsed: ParsedText): Span | undefined {
 
 function findSender(parsed: ParsedText, code?: Span): Span | undefined {
   // Without an e-mail address, "From" names the person who sent a gift.
-  const mailSender = getSegments(parsed, 'sender').find(({ start, end }) =>
-    parsed.text.slice(start, end).includes('<'),
-  );
+  // In a forwarded message, the last sender is the original one.
+  const mailSender = getSegments(parsed, 'sender')
+    .filter(({ start, end }) => parsed.text.slice(start, end).includes('<'))
+    .at(-1);
   return (
     (mailSender && cleanName(parsed, mailSender)) ??
     findName(parsed, SENDER_PATTERNS, code)

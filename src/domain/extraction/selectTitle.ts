@@ -5,6 +5,7 @@ import { selectFirst } from './text/patterns';
 import {
   createSpan,
   matchSpan,
+  removePrefix,
   sliceSpan,
   trimSpan,
   truncateSpan,
@@ -24,14 +25,18 @@ const WRAPPED_REMAINDER =
 const PLACE_SUFFIX = /^(?:[\])] ?|[_ ])/;
 // "(광고)" or "[Web발신]"
 const MESSAGE_MARKER = /\(광고\)|발신\]/;
-// " with code SAVE25"
-const CODE_INSTRUCTION = / (?:with|use|using) (?:promo )?code\b/i;
+// "이 문자를 보여주시면 "
+const LEADING_CLAUSE =
+  /^.{2,40}(?:시면|하면|(?:구매|주문|결제|방문|제시) ?시|님께|분께) (?=.{4})/;
+// " with code SAVE25" or "이 도착" after an offer
+const TRAILING_CLAUSE =
+  / (?:with|use|using) (?:promo )?code\b|(?<=쿠폰|권)이? (?:도착|발급|지급)$/i;
 // "Gift Card" or "금액권", which says too little without the brand
 const GENERIC_NAME =
   /^(?:(?:e-?)?gift ?(?:card|voucher)|rewards?|coupon|voucher|\S{2,5}권|쿠폰|기프티콘)$/i;
 // " with code" after "20% off sitewide"
 const ENGLISH_OFFER_END =
-  /[.!?,;:*](?!\d)|[\n\t(|]| [–—-] |[^ -~£€’é]| (?:with (?:the |promo |voucher |discount |coupon )?code|w\/|using|use|when|if|at|until|till|through|thru|now|today|tonight|this|is|are|has|expires?|ends?|valid|before|by|from|code|just|and get|on us|to (?:use|spend)|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d+)\b/i;
+  /[.!?,;:*](?!\d)|[\n\t(|]| [–—-] |[^ -~£€’é]| (?:with (?:the |promo |voucher |discount |coupon )?code|w(?=\/)|using|use|when|if|at|until|till|through|thru|now|today|tonight|this|is|are|has|expires?|ends?|valid|before|by|from|code|just|and get|on us|to (?:use|spend)|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d+)\b/i;
 
 const ENGLISH_OFFERS = [
   // "$50.00 Bookhaven gift card"
@@ -129,9 +134,11 @@ function findOfferPhrase(parsed: ParsedText): Span | undefined {
   const offer = selectFirst(ENGLISH_OFFERS, pattern =>
     matchSpan(text, pattern),
   );
-  return offer
-    ? truncateSpan(offer, ENGLISH_OFFER_END)
-    : matchSpan(text, NAMED_GIFT_CARD);
+  if (offer) {
+    return truncateSpan(offer, ENGLISH_OFFER_END);
+  }
+  const giftCard = matchSpan(text, NAMED_GIFT_CARD);
+  return giftCard && !GENERIC_NAME.test(giftCard.text) ? giftCard : undefined;
 }
 
 export function selectTitle(
@@ -158,7 +165,10 @@ export function selectTitle(
       ? removePlacePrefix(productLine, place)
       : undefined;
   if (productName && OFFER.test(productName.text)) {
-    return truncateSpan(productName, CODE_INSTRUCTION);
+    return truncateSpan(
+      removePrefix(productName, LEADING_CLAUSE),
+      TRAILING_CLAUSE,
+    );
   }
   const isCardLayout = parsed.isKorean && !MESSAGE_MARKER.test(parsed.text);
   return (

@@ -35,6 +35,7 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
   place: {
     distinct: `교환처, 사용처, 이용처, 교환 장소, 사용 장소, 이용 장소, 교환 매장, 사용 매장,
       이용 매장, 사용 가능 매장, 이용 가능 매장, 교환 가능 매장, 사용 가능처, 브랜드명,
+      쓸 수 있는 곳, 사용 가능 지점, 사용 가능 극장, 사용 가능 점포,
       매장명, 가맹점명, place of use`,
     common: `매장, 브랜드, 가맹점, 제휴사, 제휴처, 장소, 지점, 사용 지점, 이용 지점, 업체명, 업체,
       상호, 상호명, 가게, 시설명, store, shop, merchant, retailer, brand, restaurant, venue,
@@ -105,7 +106,7 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
   },
   otherDate: {
     distinct: `기존 유효 기간, 이전 유효 기간, 변경 전 유효 기간, 연장 전 유효 기간, 기존 만료일,
-      유효 기간 연장, 연장 기한, 연장 가능 기간, 연장 신청 기한, 환불 기한, 환불 기간, 환불 청구 기한, 취소 기한,
+      유효 기간 연장, 연장 기한, 연장 가능 기간, 연장 가능 기한, 연장 신청 기한, 환불 기한, 환불 기간, 환불 청구 기한, 취소 기한,
       납부 기한, 응모 기간, 참여 기간, 신청 기간, 판매 기간, 발급 기간, 다운로드 기간, 적립 기간,
       당첨자 발표, 발표일, 사용 일시, 교환 일시, 유통 기한, 소비 기한,
       original expiry, original expiry date, previous expiry, previous expiry date, old expiry, original expiration date`,
@@ -116,7 +117,7 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
   subject: { common: '제목, subject' },
   other: {
     distinct:
-      '유의 사항, 주의 사항, 사용 방법, 이용 방법, 이용 안내, 사용 안내, 사용 조건, 사용 시간, 이용 시간, 교환 수량, 쿠폰 상태',
+      '유의 사항, 주의 사항, 사용 방법, 이용 방법, 이용 안내, 사용 안내, 사용 조건, 사용 시간, 이용 시간, 교환 수량, 쿠폰 상태, 사용 가능 금액, 남은 금액',
     common: `수량, 매수, 금액, 가격, 잔액, 상태, 대상, 조건, 메시지, 발행자, 발행처, 발행사, 공급사, 판매처,
       보낸 분, 보낸 이, 받는 분, 받는 사람, 결제 금액, 상품 금액, 할인 금액,
       amount, value, balance, current balance, quantity, qty, to, message, terms, status, recipient, name`,

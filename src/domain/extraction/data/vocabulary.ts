@@ -3,7 +3,7 @@ import { joinPatterns } from '../text/patterns';
 /** Companies that deliver coupons for other businesses. */
 export const ISSUER = joinPatterns(
   // "기프티쇼"
-  /기프티쇼|^기프티콘$|기프티스타|아이넘버|스마트콘|쿠프마케팅|윈큐브|오피스콘|니콘내콘|팔라고|도넛북|카카오톡|카카오 ?페이$|선물하기|알림톡|[gq]ifti ?(?:show?|con)|smartcon|\bi ?number$|kakao ?talk|syrup/,
+  /기프티쇼|^기프티콘$|기프티스타|아이넘버|스마트콘|쿠프마케팅|윈큐브|오피스콘|니콘내콘|팔라고|도넛북|도도 ?포인트|카카오톡|카카오 ?페이$|선물하기|알림톡|[gq]ifti ?(?:show?|con)|smartcon|\bi ?number$|kakao ?talk|syrup/,
   // "Groupon"
   /\b(?:groupon|wowcher|prezzee|giftpay|cashstar|blackhawk|buyagift|(?:samsung|apple|google) (?:wallet|pay))\b/,
 );
@@ -30,14 +30,14 @@ export const SCREEN_TEXT = joinPatterns(
 /** Text that qualifies an offer without naming it. */
 export const CONDITION = joinPatterns(
   // "5만원 이상 구매 시"
-  /(?:(?:구매|주문|결제|방문) ?시|가능|불가|제외|한정|전용|까지|이상|별도)\)?$|^(?:최소|최대|일부|단,)(?!.*쿠폰$)/,
+  /(?:(?:구매|주문|결제|방문) ?시|가능|불가|제외|한정|전용|까지|이상|별도)\)?$|^(?:최소|최대|일부|단,|잔액|정가|판매가|수량)(?!.*쿠폰$)/,
   // "with any purchase"
   /^(?:with|when|on (?:any|orders|your)|min(?:imum)?|limit|one (?:per|use|time)|valid|not|no|exclu\w+|only|in[- ]store|online|at participating|cannot|void|single use|for|from|to|hi|hello|dear|happy|thanks?|congrat\w+)\b/,
 );
 
 // "늘 고맙습니다" or "Your voucher is ready"
 export const SENTENCE =
-  /(?:니다|[세해어아에예네게려워져와나까돼봐줘]요|[했었았한된는]다|축하해|고마워|사랑해|힘내|[화파]이팅|먹어|마셔)(?![가-힣])|님[,이께 ]|[ㅋㅎㅠ]{2}|[a-z][.!?] [A-Z]|\b(?:is|are|has|have|we|you|sent|here['’]s)\b/;
+  /(?:니다|[세해어아에예네게려워져와나까돼봐줘]요|[했었았한된는]다|축하해|고마워|사랑해|힘내|[화파]이팅|먹어|마셔)(?![가-힣])|님[,이께 ]|[ㅋㅎㅠ]{2}|[a-z][.!?] [A-Z]|\b(?:is|are|has|have|we|(?<!when )you|sent|here['’]s)\b/;
 
 /** Words that name what a coupon gives. */
 export const OFFER = joinPatterns(

@@ -23,6 +23,8 @@ export const EXPIRY_BEFORE = joinPatterns(
 export const EXPIRY_AFTER = joinPatterns(
   // "까지 매장에서 사용"
   /^[.)\]]? ?까지.{0,16}?(?:사용|이용|교환|유효|쓰|쓸|써|연장(?:되었|됐|해 ?드|했))/,
+  // " is the last day"
+  /^ is (?:the|your) (?:last day|deadline|expir)/,
   // "에 만료됩니다", "이후에는 사용할 수 없습니다"
   /^[.)]? ?(?:에|부로|자로)? ?(?:자동 ?)?(?:만료|소멸|사라)|^ ?(?:이후|[이가] 지나면).{0,12}(?:소멸|만료|사라|불가|수 없)/,
 );

@@ -1,6 +1,7 @@
-import { getDay, parseISO } from 'date-fns';
+import { getDay } from 'date-fns';
 import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
+import { parseCalendarDate } from '../../dates';
 import type { ParsedText } from '../text/parseText';
 import { createCalendarDate, getYearNumber } from './calendar';
 import type { DateParts } from './dateFormats';
@@ -26,7 +27,7 @@ function filterByWeekday(
 ): CalendarDate[] {
   return weekday === undefined
     ? []
-    : dates.filter(date => getDay(parseISO(date)) === weekday);
+    : dates.filter(date => getDay(parseCalendarDate(date)) === weekday);
 }
 
 /** The stated weekday selects the year; otherwise the first occurrence from `anchor` on. */

@@ -1,15 +1,19 @@
-import { add, formatISO, getDay, parseISO, type Duration } from 'date-fns';
+import { add, getDay, type Duration } from 'date-fns';
 import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
+import { parseCalendarDate, toCalendarDate } from '../../dates';
 import { selectFirst } from '../text/patterns';
 import { parseWeekday } from './calendar';
 
-interface RelativeExpiry extends TextRange {
+export interface RelativeExpiry extends TextRange {
   date: CalendarDate;
+  /** True for "today", "tomorrow" and a weekday, as opposed to a number of days. */
+  isNamedDay: boolean;
 }
 
 interface RelativeFormat {
   pattern: RegExp;
+  isNamedDay?: boolean;
   getDuration(match: RegExpExecArray, anchor: Date): Duration;
 }
 
@@ -76,19 +80,22 @@ const RELATIVE_FORMATS: RelativeFormat[] = [
   {
     // "오늘 하루만" or "ends tonight"
     pattern:
-      /(?:오늘|금일) ?(?:단 )?(?:하루|만|까지|자정|밤)|\b(?:today|tonight) only|\b(?:ends?|expires?|until) (?:at )?(?:today|tonight|midnight(?! \w+day))/i,
+      /(?:오늘|금일) ?(?:단 ?하루|하루만|만(?![가-힣])|만료|소멸|(?:밤|자정|오후|\d)[^\n]{0,10}까지|까지)|\b(?:today|tonight) only|\b(?:ends?|expires?|until) (?:at )?(?:today|tonight|midnight(?! \w+day))/i,
+    isNamedDay: true,
     getDuration: () => ({ days: 0 }),
   },
   {
     // "내일까지" or "expires tomorrow"
     pattern:
       /내일 ?(?:까지|자정|만료|소멸)|\b(?:ends?|expires?|until|through) tomorrow/i,
+    isNamedDay: true,
     getDuration: () => ({ days: 1 }),
   },
   {
     // "일요일까지" or "ends Sunday"
     pattern:
       /(?<!다음 ?주 ?)([일월화수목금토])요일 ?까지|\b(?:ends?|expires?|until|till|through|thru) (?:midnight |this |on )?(sun|mon|tue|wed|thu|fri|sat)[a-z]{0,3}day/i,
+    isNamedDay: true,
     getDuration: (match, anchor) => ({
       days: (parseWeekday(match[1] ?? match[2]) - getDay(anchor) + 7) % 7,
     }),
@@ -100,18 +107,20 @@ export function findRelativeExpiry(
   text: string,
   anchorDate: CalendarDate,
 ): RelativeExpiry | undefined {
-  return selectFirst(RELATIVE_FORMATS, ({ pattern, getDuration }) => {
-    const match = pattern.exec(text);
-    if (!match) {
-      return undefined;
-    }
-    const anchor = parseISO(anchorDate);
-    return {
-      start: match.index,
-      end: match.index + match[0].length,
-      date: formatISO(add(anchor, getDuration(match, anchor)), {
-        representation: 'date',
-      }),
-    };
-  });
+  return selectFirst(
+    RELATIVE_FORMATS,
+    ({ pattern, getDuration, isNamedDay = false }) => {
+      const match = pattern.exec(text);
+      if (!match) {
+        return undefined;
+      }
+      const anchor = parseCalendarDate(anchorDate);
+      return {
+        start: match.index,
+        end: match.index + match[0].length,
+        isNamedDay,
+        date: toCalendarDate(add(anchor, getDuration(match, anchor))),
+      };
+    },
+  );
 }

@@ -3,7 +3,7 @@ import { getSegments, type ParsedText } from '../text/parseText';
 import { selectFirst } from '../text/patterns';
 import type { Span } from '../text/spans';
 import type { DateMention } from './findDates';
-import { findRelativeExpiry } from './findRelativeExpiry';
+import { findRelativeExpiry, type RelativeExpiry } from './findRelativeExpiry';
 import type { DateRole } from './getDateRole';
 
 export interface ExpirySelection {
@@ -53,6 +53,16 @@ function createFirstMentionRule(
   };
 }
 
+function toMention({ start, end, date }: RelativeExpiry): DateMention {
+  return {
+    start,
+    end,
+    dates: [date],
+    role: 'statedExpiry',
+    isYearInferred: false,
+  };
+}
+
 function findPeriodFromIssue({
   parsed,
   mentions,
@@ -64,13 +74,20 @@ function findPeriodFromIssue({
     .flatMap(
       issueDate => findRelativeExpiry(parsed.maskedText, issueDate) ?? [],
     )
-    .map(({ start, end, date }) => ({
-      start,
-      end,
-      dates: [date],
-      role: 'statedExpiry',
-      isYearInferred: false,
-    }));
+    .map(toMention);
+}
+
+/** "Ends Sunday" in an undated text is the coming Sunday, unless it has expired. */
+function findNamedDay({
+  parsed,
+  mentions,
+  today,
+}: ExpiryContext): DateMention[] {
+  const expiry =
+    mentions.length === 0
+      ? findRelativeExpiry(parsed.maskedText, today)
+      : undefined;
+  return expiry?.isNamedDay ? [toMention(expiry)] : [];
 }
 
 function findDeadlines(context: ExpiryContext): DateMention[] {
@@ -106,6 +123,7 @@ const EXPIRY_RULES: ExpiryRule[] = [
   { confidence: 0.7, findMentions: findDeadlines },
   { confidence: 0.6, findMentions: findPromotionEnd },
   { confidence: 0.6, findMentions: findStandaloneDates },
+  { confidence: 0.4, findMentions: findNamedDay },
 ];
 
 function listCandidates(

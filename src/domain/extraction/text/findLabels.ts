@@ -37,6 +37,8 @@ const LINE_PREFIX = /^(?:\d{1,2}[.)]|[oㅇ] )?[^0-9A-Za-z가-힣]*$/;
 const FIELD_BOUNDARY = /(?:[^A-Za-z ] ?|[Yy]our )$/;
 // "유호기간" in "유호기간 : 2027.03.05"
 const FIRST_WORD = /^([^0-9A-Za-z가-힣]{0,3})([^\s:]{3,6})(?:\s?:\s?|\s|$)/;
+// "기프트카드" is a word of its own, although one jamo from "기프트코드"
+const LOOKALIKE_WORD = /(?:카드|상품평|시간)$/;
 
 const ENTRIES = (Object.keys(LABELS) as LabelKind[]).flatMap(kind =>
   (['distinct', 'common'] as const).flatMap(group =>
@@ -90,7 +92,7 @@ function parseLabel(
 function findMisreadLabel(line: string): Label[] {
   const match = FIRST_WORD.exec(line);
   const definition = match && findMisreadWord(MISREAD_LABEL_INDEX, match[2]);
-  return definition
+  return definition && !LOOKALIKE_WORD.test(match[2])
     ? [
         {
           kind: definition.kind,

@@ -14,11 +14,20 @@ const HYPHEN_VARIANT = /[\u2010-\u2012\u2212]/g;
 const TILDE_VARIANT = /[\u02dc\u223c\u301c]/g;
 // The gap in "교환처      설빙"
 const WHITESPACE_RUN = /[ \t\n]{2,}/g;
+// "1.25ㄴ", which is how Korean text recognition reads "1.25L"
+const MISREAD_LITER = /(?<=\d)ㄴ(?!ㄴ)/g;
+// "뿌 링 클 + 콜 라": a line in which no two syllables touch
+const SPACED_LINE = /^(?!.*[가-힣]{2}).*[가-힣] [가-힣].*$/gm;
+// The space in "콜 라"
+const SYLLABLE_GAP = /(?<=[가-힣]) (?=[가-힣])/g;
 // "스 타 벅 스"
-const SPACED_SYLLABLES =
-  /(^|[^가-힣\d])((?:[가-힣] ){3,60}[가-힣])(?![가-힣])/g;
+const SPACED_SYLLABLES = /(?<![가-힣\d])(?:[가-힣] ){3,60}[가-힣](?![가-힣])/g;
 
 const MIN_COLUMN_GAP_LENGTH = 3;
+
+function joinSyllables(text: string): string {
+  return text.replace(SYLLABLE_GAP, '');
+}
 
 function collapseWhitespace(whitespace: string): string {
   const firstBreakIndex = whitespace.indexOf('\n');
@@ -44,10 +53,8 @@ export function normalizeText(text: string): string {
     .replace(HYPHEN_VARIANT, '-')
     .replace(TILDE_VARIANT, '~')
     .replace(WHITESPACE_RUN, collapseWhitespace)
-    .replace(
-      SPACED_SYLLABLES,
-      (_match, prefix: string, syllables: string) =>
-        prefix + syllables.replaceAll(' ', ''),
-    )
+    .replace(MISREAD_LITER, 'L')
+    .replace(SPACED_LINE, joinSyllables)
+    .replace(SPACED_SYLLABLES, joinSyllables)
     .trim();
 }
