@@ -1,0 +1,8 @@
+module.exports = {
+  overrides: [
+    {
+      test: './buildSettings.ts',
+      plugins: ['transform-inline-environment-variables'],
+    },
+  ],
+};
