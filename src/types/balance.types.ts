@@ -1,3 +1,7 @@
+/** ISO 4217. */
+export type CurrencyCode =
+  'KRW' | 'USD' | 'EUR' | 'GBP' | 'JPY' | 'CAD' | 'AUD';
+
 export interface Payment {
   id: string;
   /** Integer minor units. */
@@ -7,8 +11,7 @@ export interface Payment {
 }
 
 export interface Balance {
-  /** ISO 4217. */
-  currencyCode: string;
+  currencyCode: CurrencyCode;
   /** Integer minor units. */
   initialAmount: number;
   /** Oldest first. */

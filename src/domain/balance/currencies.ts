@@ -1,0 +1,46 @@
+import type { CurrencyCode } from '../../types/balance.types';
+
+interface Currency {
+  symbol: string;
+  fractionDigits: 0 | 2;
+  /** Matches what people type beside an amount, for example "원" in "4500원". */
+  marker: RegExp;
+}
+
+export const CURRENCIES: Record<CurrencyCode, Currency> = {
+  KRW: { symbol: '₩', fractionDigits: 0, marker: /krw|won|[₩원\\]/i },
+  USD: { symbol: '$', fractionDigits: 2, marker: /usd|(us)?\$|dollars?|달러/i },
+  EUR: { symbol: '€', fractionDigits: 2, marker: /euros?|eur|€|유로/i },
+  GBP: { symbol: '£', fractionDigits: 2, marker: /gbp|£|pounds?|파운드/i },
+  JPY: { symbol: '¥', fractionDigits: 0, marker: /jpy|yen|[¥円엔]/i },
+  CAD: {
+    symbol: 'CA$',
+    fractionDigits: 2,
+    marker: /cad|(ca?)?\$|dollars?|달러/i,
+  },
+  AUD: {
+    symbol: 'A$',
+    fractionDigits: 2,
+    marker: /aud|(au?)?\$|dollars?|달러/i,
+  },
+};
+
+export const CURRENCY_CODES = Object.keys(CURRENCIES) as CurrencyCode[];
+
+// "₩30,000" and "3만원권" in a title
+const WORD_WITH_DIGIT = /\S*\d\S*/g;
+
+/** Prefers a currency that title names, then the phone's currencies. */
+export function selectCurrencyCode(
+  title: string,
+  deviceCodes: string[],
+): CurrencyCode {
+  const supportedCodes = deviceCodes.filter(
+    (code): code is CurrencyCode => code in CURRENCIES,
+  );
+  const amountText = title.match(WORD_WITH_DIGIT)?.join(' ') ?? '';
+  const titleCode = [...supportedCodes, ...CURRENCY_CODES].find(code =>
+    CURRENCIES[code].marker.test(amountText),
+  );
+  return titleCode ?? supportedCodes[0] ?? 'USD';
+}

@@ -1,0 +1,47 @@
+import { subDays } from 'date-fns';
+
+import type { Benefit } from '../../types/benefit.types';
+import type { PlannedReminder } from '../../types/reminder.types';
+import { getReminderId, planReminders } from './planReminders';
+
+/** iOS keeps 64 pending notifications; notifee documents 50 for Android. */
+const MAX_PENDING_NOTIFICATIONS = 50;
+
+export interface ReminderSelection {
+  /** Every future reminder, soonest first. */
+  planned: PlannedReminder[];
+  /** The planned reminders that get a notification of their own. */
+  scheduled: PlannedReminder[];
+  /** When to ask the user to open the app; null when every planned reminder is scheduled. */
+  overflowAt: Date | null;
+  /** Pending notifications that are due but undelivered, because inexact alarms fire late. */
+  delayedIds: string[];
+}
+
+export function selectReminders(
+  benefits: Benefit[],
+  reminderTime: string,
+  now: Date,
+  pendingIds: Set<string>,
+): ReminderSelection {
+  const reminders = planReminders(benefits, reminderTime, subDays(now, 1));
+  const planned = reminders.filter(
+    ({ fireAt }) => fireAt.getTime() > now.getTime(),
+  );
+  const delayedIds = reminders
+    .filter(({ fireAt }) => fireAt.getTime() <= now.getTime())
+    .map(getReminderId)
+    .filter(id => pendingIds.has(id))
+    .slice(0, MAX_PENDING_NOTIFICATIONS - 1);
+
+  const capacity = MAX_PENDING_NOTIFICATIONS - delayedIds.length;
+  if (planned.length <= capacity) {
+    return { planned, scheduled: planned, overflowAt: null, delayedIds };
+  }
+  return {
+    planned,
+    scheduled: planned.slice(0, capacity - 1),
+    overflowAt: planned[capacity - 1].fireAt,
+    delayedIds,
+  };
+}
