@@ -1,0 +1,21 @@
+import { useColorScheme } from 'react-native';
+
+import { type Colors, type ColorScheme, PALETTES } from './colors';
+
+export function useTheme(): { colorScheme: ColorScheme; colors: Colors } {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return { colorScheme, colors: PALETTES[colorScheme] };
+}
+
+/** Builds a style sheet once per theme and returns a hook that selects the current one. */
+export function createStylesHook<Styles>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    light: createStyles(PALETTES.light),
+    dark: createStyles(PALETTES.dark),
+  };
+  return function useStyles() {
+    return stylesByScheme[useTheme().colorScheme];
+  };
+}
