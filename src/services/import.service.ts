@@ -1,0 +1,129 @@
+import {
+  appendImports,
+  deleteImports,
+  type NewImport,
+  readImportQueue,
+} from '../database/import.repository';
+import {
+  ImportError,
+  type ImportErrorCode,
+  MAX_BATCH_SIZE,
+  validateImportText,
+} from '../domain/imports/limits';
+import { StorageFullError } from '../domain/StorageFullError';
+import type { IncomingItem, PendingImport } from '../types/import.types';
+import type { ServiceContext } from './context';
+import type { ImageService } from './image.service';
+import type { RecognitionService } from './recognition.service';
+
+export type ImportService = ReturnType<typeof createImportService>;
+
+export function getImportErrorCode(
+  error: unknown,
+  defaultCode: ImportErrorCode,
+): ImportErrorCode {
+  if (error instanceof ImportError) {
+    return error.code;
+  }
+  return error instanceof StorageFullError ? 'storageFull' : defaultCode;
+}
+
+export function createImportService(
+  { adapters, database, i18n, stores, showSnackbar }: ServiceContext,
+  {
+    images,
+    recognition,
+  }: { images: ImageService; recognition: RecognitionService },
+) {
+  async function prepareImport(item: IncomingItem): Promise<NewImport> {
+    const id = adapters.random.generateUuid();
+    if (item.kind === 'file') {
+      const image = await images.storeIncomingImage(item);
+      return {
+        id,
+        ...image,
+        sourceText: null,
+        barcodes: [],
+        recognitionStatus: 'pending',
+      };
+    }
+    validateImportText(item.text);
+    return {
+      id,
+      imagePath: null,
+      imageAspectRatio: null,
+      sourceText: item.text,
+      barcodes: [],
+      recognitionStatus: 'completed',
+    };
+  }
+
+  async function enqueueImports(newImports: NewImport[]): Promise<void> {
+    const queue = await database.runTransaction(async transaction => {
+      await appendImports(transaction, newImports);
+      return readImportQueue(transaction);
+    });
+    stores.imports.setState({ queue });
+    recognition.recognizeQueue();
+  }
+
+  function reportRejections(errorCodes: ImportErrorCode[]): void {
+    const lines = [...new Set(errorCodes)].map(code =>
+      i18n.t(`importError.${code}`, {
+        count: errorCodes.filter(other => other === code).length,
+      }),
+    );
+    if (lines.length > 0) {
+      showSnackbar({ text: lines.join('\n') });
+    }
+  }
+
+  /** Queues the acceptable items and tells the user why the others were rejected. Never rejects. */
+  async function importItems(items: IncomingItem[]): Promise<void> {
+    const newImports: NewImport[] = [];
+    const errorCodes = items
+      .slice(MAX_BATCH_SIZE)
+      .map((): ImportErrorCode => 'batchTooLarge');
+    for (const item of items.slice(0, MAX_BATCH_SIZE)) {
+      try {
+        newImports.push(await prepareImport(item));
+      } catch (error) {
+        errorCodes.push(getImportErrorCode(error, 'unreadableImage'));
+      }
+    }
+    try {
+      await enqueueImports(newImports);
+    } catch (error) {
+      errorCodes.push(getImportErrorCode(error, 'writeFailed'));
+      await images.releaseImages(newImports);
+    }
+    reportRejections(errorCodes);
+    await Promise.allSettled(
+      items
+        .filter(item => item.kind === 'file')
+        .map(file => adapters.imageStorage.releaseSource(file.uri)),
+    );
+  }
+
+  async function importText(text: string): Promise<void> {
+    await enqueueImports([await prepareImport({ kind: 'text', text })]);
+  }
+
+  /** Updates the store after the rows of importIds were deleted. */
+  function dequeueImports(importIds: string[]): void {
+    stores.imports.setState(({ queue }) => ({
+      queue: queue.filter(queued => !importIds.includes(queued.id)),
+    }));
+  }
+
+  async function discardImports(
+    pendingImports: PendingImport[],
+  ): Promise<void> {
+    const importIds = pendingImports.map(({ id }) => id);
+    await deleteImports(database, importIds);
+    dequeueImports(importIds);
+    await images.releaseImages(pendingImports);
+  }
+
+  return { importItems, importText, dequeueImports, discardImports };
+}
