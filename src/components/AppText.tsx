@@ -1,0 +1,41 @@
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '../libs/theme/colors';
+import { FONT_FAMILIES, TYPE_SCALE } from '../libs/theme/typography';
+import { useTheme } from '../libs/theme/useTheme';
+
+const MAX_FONT_SCALE = 2;
+
+interface Props extends TextProps {
+  size?: keyof typeof TYPE_SCALE;
+  font?: keyof typeof FONT_FAMILIES;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  size = 'callout',
+  font = 'regular',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        TYPE_SCALE[size],
+        {
+          color: colors[color],
+          fontFamily: FONT_FAMILIES[font],
+          textAlign: align,
+        },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { splitCodeIntoGroups } from '../domain/benefits/couponCode';
+import type { ColorName } from '../libs/theme/colors';
+import { AppText } from './AppText';
+
+interface Props {
+  code: string;
+  color: ColorName;
+}
+
+/** Wraps between groups. A screen reader spells the code instead of reading it as a quantity. */
+export function CouponCode({ code, color }: Props) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[...code].join(' ')}
+      style={styles.groups}
+    >
+      {splitCodeIntoGroups(code).map((group, index) => (
+        <AppText
+          key={index}
+          size="code"
+          font="monospace"
+          color={color}
+          align="center"
+          style={styles.group}
+        >
+          {group}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: {
+    alignSelf: 'stretch',
+    columnGap: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  // JetBrains Mono would otherwise join sequences such as "--" into one glyph.
+  group: { flexShrink: 1, fontVariant: ['no-contextual'], maxWidth: '100%' },
+});

@@ -1,0 +1,27 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+
+import type { ColorName } from '../libs/theme/colors';
+import { useTheme } from '../libs/theme/useTheme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({ name, size = 24, color = 'text' }: Props) {
+  const { colors } = useTheme();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '../libs/theme/layout';
+import { createStylesHook } from '../libs/theme/useTheme';
+import { AppText } from './AppText';
+import { Perforation } from './Perforation';
+
+interface TicketCardProps {
+  children: ReactNode;
+  /** The content to the right of the tear line. */
+  stub: ReactNode;
+  isOnBrand?: boolean;
+}
+
+export function TicketCard({ children, stub, isOnBrand }: TicketCardProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, isOnBrand && styles.cardOnBrand]}>
+      <View style={styles.main}>{children}</View>
+      <Perforation
+        direction="vertical"
+        color={isOnBrand ? 'brand' : 'background'}
+      />
+      <View style={styles.stub}>{stub}</View>
+    </View>
+  );
+}
+
+interface TicketSummaryProps {
+  thumbnail: ReactNode;
+  place: string | null;
+  title: string;
+  caption: string;
+  balanceText?: string;
+}
+
+export function TicketSummary({
+  thumbnail,
+  place,
+  title,
+  caption,
+  balanceText,
+}: TicketSummaryProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.summary}>
+      {thumbnail}
+      <View style={styles.text}>
+        {place && (
+          <AppText
+            size="footnote"
+            font="semibold"
+            color="textSecondary"
+            numberOfLines={1}
+          >
+            {place}
+          </AppText>
+        )}
+        <AppText font="semibold" numberOfLines={2}>
+          {title}
+        </AppText>
+        {balanceText && (
+          <AppText size="footnote" font="semibold" color="brandText">
+            {balanceText}
+          </AppText>
+        )}
+        <AppText size="footnote" color="textSecondary">
+          {caption}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    card: {
+      backgroundColor: colors.surface,
+      borderRadius: RADII.card,
+      flexDirection: 'row',
+    },
+    cardOnBrand: { backgroundColor: colors.background },
+    main: { flex: 1 },
+    stub: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minWidth: '22.5%',
+      paddingHorizontal: 4,
+    },
+    summary: {
+      alignItems: 'center',
+      flexDirection: 'row',
+      gap: 12,
+      padding: 12,
+      paddingRight: 8,
+    },
+    text: { flex: 1, gap: 2 },
+  }),
+);
