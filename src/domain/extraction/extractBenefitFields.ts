@@ -4,15 +4,15 @@ import type {
   ExtractionResult,
 } from '../../types/extraction.types';
 import { MAX_FIELD_LENGTHS } from '../benefits/detailsSchema';
+import { selectCode } from './code/selectCode';
 import { findDates } from './expiry/findDates';
 import { selectExpiry } from './expiry/selectExpiry';
-import { findProductLines } from './findProductLines';
 import { isCouponText } from './isCouponText';
-import { selectCode } from './selectCode';
-import { findLabelledPlace, inferPlace } from './selectPlace';
-import { selectTitle } from './selectTitle';
+import { findLabelledPlace, inferPlace } from './place/selectPlace';
 import { parseText } from './text/parseText';
 import { sliceSpan, trimSpan, type Span } from './text/spans';
+import { findProductLines } from './title/findProductLines';
+import { selectTitle } from './title/selectTitle';
 
 function limitLength(
   span: Span | undefined,

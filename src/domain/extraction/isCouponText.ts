@@ -6,7 +6,7 @@ const COUPON_WORD = joinPatterns(
   // "교환권". A receipt's "쿠폰할인 -1,000" is a coupon that has been spent.
   /쿠 ?폰(?! ?(?:할인|사용|적용)[\s:]{0,3}-?\d)|[교상] ?[환품] ?권|(?:이용|할인|금액|관람|입장|예매|식사|초대|시음|체험)권|기프[티트]|깊티|바우처|교환처|사용처|(?:할인|프로모션) ?코드/,
   // "gift card" or "20% off"
-  /\b(?:coupon|e?-?voucher|promo|e-?gift|gift ?(?:card|certificate)|redeem|(?:discount|offer|claim) code|bogo)|[\d%] off\b/,
+  /\b(?:coupon|e?-?voucher|promo|e-?gift|gift ?(?:card|certificate)|redeem|(?:discount|offer|claim) code|bogo|save (?:[$£€]\d|\d+%))|[\d%] off\b/,
 );
 
 const OFFER_WORD = joinPatterns(

@@ -35,7 +35,7 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
   place: {
     distinct: `교환처, 사용처, 이용처, 교환 장소, 사용 장소, 이용 장소, 교환 매장, 사용 매장,
       이용 매장, 사용 가능 매장, 이용 가능 매장, 교환 가능 매장, 사용 가능처, 브랜드명,
-      쓸 수 있는 곳, 사용 가능 지점, 사용 가능 극장, 사용 가능 점포,
+      쓸 수 있는 곳, 사용 가능 지점, 사용 가능 극장, 사용 가능 점포, 사용 점포,
       매장명, 가맹점명, place of use`,
     common: `매장, 브랜드, 가맹점, 제휴사, 제휴처, 장소, 지점, 사용 지점, 이용 지점, 업체명, 업체,
       상호, 상호명, 가게, 시설명, store, shop, merchant, retailer, brand, restaurant, venue,
@@ -49,11 +49,11 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
       기프트카드 번호, 선물 번호, 선물 코드, 등록 코드, 이벤트 코드, 바우처 번호, 바우처 코드,
       리딤 코드, 난수 번호, 쿠폰 No, 쿠폰 핀번호, 쿠폰 인증번호,
       coupon number, coupon no, coupon code, voucher number, voucher no, voucher code,
-      voucher id, promo code, promotion code, promotional code, discount code, offer code,
+      voucher id, coupon id, promo code, promotion code, promotional code, discount code, offer code,
       claim code, gift code, redemption code, redeem code, reward code, reward number,
       gift card number, gift card no, gift card code, egift card number, certificate number,
       certificate no, certificate code, barcode number`,
-    common: '바코드, 코드, barcode, code, your code, online code',
+    common: '바코드, 코드, barcode, code, your code, online code, ecode',
   },
   secondaryCode: {
     distinct:
@@ -123,3 +123,26 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
       amount, value, balance, current balance, quantity, qty, to, message, terms, status, recipient, name`,
   },
 };
+
+/**
+ * A Korean heading that LABELS lacks is classified by its last noun: "제공 상품"
+ * is a title and "제외 상품" is not. The first match applies.
+ */
+export const QUALIFIED_LABELS: [RegExp, LabelKind][] = [
+  [
+    /(?:불가|제외|제한|투숙|숙박|여행|탑승|배송|환불|취소|연장|응모|점검|휴무).*(?:기간|기한|일)$/,
+    'otherDate',
+  ],
+  [
+    /(?:불가|제외|제한|대상|적용|추천|관련).*(?:상품|품목|메뉴)$|(?:불가|제외|제한).*(?:매장|점포|지점)$/,
+    'other',
+  ],
+  [
+    /(?:사용|이용|유효|교환|쿠폰|관람|수령).*(?:기간|기한|마감일?)$|만료일$|^쿠폰 ?사용$/,
+    'expiry',
+  ],
+  [/(?:기간|기한)$/, 'promotionPeriod'],
+  [/(?:상품|경품|품목|기념품|사은품|답례품)$/, 'title'],
+  [/(?:매장|점포|지점|시설|장소|극장|브랜드)$/, 'place'],
+  [/(?:권|쿠폰|교환) ?(?:번호|코드)$/, 'code'],
+];

@@ -11,7 +11,7 @@ export const EXPIRY_BEFORE = joinPatterns(
   // "Offer expires"
   /\bexp(?:[i1l]r(?:es?|ed|ing|y|ation))?(?: in \d+ days?| soon)?[ –—-]*$/,
   // "valid in store until"
-  /\b(?:valid|good|redeem(?:able|ed)?|used?|usable|spen[dt]|works?|active|claim|yours)\b.{0,50}\b(?:until|till?|through|thru|by|before)$/,
+  /\b(?:valid|good|redeem(?:able|ed)?|used?|usable|spen[dt]|works?|active|claim|yours)\b.{0,50}\b(?:until|till?|through|thru|by|before|up to|and including)$/,
   // "valid to", "void after", "extended to"
   /\b(?:valid (?:up ?)?to|(?:void|not valid|invalid|be used|be redeemed|expires?) after|extended\b.{0,40}\b(?:to|until|through))$/,
   // "last day to use it is"
@@ -28,6 +28,10 @@ export const EXPIRY_AFTER = joinPatterns(
   // "에 만료됩니다", "이후에는 사용할 수 없습니다"
   /^[.)]? ?(?:에|부로|자로)? ?(?:자동 ?)?(?:만료|소멸|사라)|^ ?(?:이후|[이가] 지나면).{0,12}(?:소멸|만료|사라|불가|수 없)/,
 );
+
+// "쿠폰은" or "This code": the deadline that follows belongs to the coupon itself
+export const COUPON_SUBJECT =
+  /(?:쿠폰|코드|[환품인]권)[은는의]|\b(?:code|coupon|voucher)\b/i;
 
 // "now through", "Offer ends" or "(~"
 export const DEADLINE_BEFORE =
@@ -60,7 +64,7 @@ export const OTHER_SUBJECT_BEFORE = joinPatterns(
   // "orders can be returned until"
   /\b(?:return(?:ed)?|(?<!free )returns|refund(?:s|ed)?|exchanged?|cancel(?:led|lations?)?|rsvp|entries|winners?|drawn?|sweepstakes|survey|renews?|closed|due)\b[^,;]{0,30}$/,
   // "ships by", "for travel through"
-  /\b(?:ships?|shipped|arrives?|delivered|(?<!free )delivery|depart\w*|(?:for|on) (?:travel|stays?|flights)|travel|earn(?:ed)?|pay|reply|respond)(?: (?:by|before|until|through|thru|between|from|completed by))?$/,
+  /\b(?:ships?|shipped|arrives?|delivered|(?<!free )delivery|depart\w*|(?:for|on) (?:travel|stays?|flights)|travel|fly|stay|earn(?:ed)?|pay|reply|respond)(?: (?:by|before|until|through|thru|between|from|completed by))?$/,
   // "Not valid", "originally expired"
   /\b(?:not (?:valid|available)|exclud\w+|except|blackout\b.{0,12}|(?:was|originally|previously)(?: (?:due|set) to)? expir\w+|(?:trial|membership|subscription|plan|policy) (?:ends|expires))(?: from| between)?$/,
   // "기간 연장 신청은"

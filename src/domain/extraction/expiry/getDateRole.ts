@@ -89,8 +89,9 @@ const ROLE_RULES: [DateRole, (context: DateContext) => boolean][] = [
   ['promotionEnd', context => hasLabel(context, 'promotionPeriod')],
   [
     'statedExpiry',
-    ({ labelKind, needsCue, before, after }) =>
+    ({ labelKind, isDeadline, needsCue, before, after }) =>
       cues.EXPIRY_BEFORE.test(before) ||
+      (isDeadline && cues.COUPON_SUBJECT.test(before)) ||
       cues.EXPIRY_AFTER.test(after) ||
       (labelKind === 'expiry' && !needsCue),
   ],

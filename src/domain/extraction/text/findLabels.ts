@@ -1,5 +1,5 @@
 import type { TextRange } from '../../../types/extraction.types';
-import { LABELS, type LabelKind } from '../data/labels';
+import { LABELS, QUALIFIED_LABELS, type LabelKind } from '../data/labels';
 import { createMisreadIndex, findMisreadWord } from './misreadIndex';
 import {
   createPhraseIndex,
@@ -39,6 +39,12 @@ const FIELD_BOUNDARY = /(?:[^A-Za-z ] ?|[Yy]our )$/;
 const FIRST_WORD = /^([^0-9A-Za-z가-힣]{0,3})([^\s:]{3,6})(?:\s?:\s?|\s|$)/;
 // "기프트카드" is a word of its own, although one jamo from "기프트코드"
 const LOOKALIKE_WORD = /(?:카드|상품평|시간)$/;
+// "투숙 기간: " or "□ 제공 상품" on a line of its own
+const KOREAN_HEADING =
+  /^([^0-9A-Za-z가-힣]{0,4})([가-힣][가-힣 ]{2,11}?)(?:[\]】]? ?: ?|(?<=^[□■▶▷●○◆◇◈•[【].{1,14})[\]】]?$)/;
+// "< 쿠폰" names the screen; the next line is not its value
+const SCREEN_HEADING =
+  /^(?:[<〈‹←(]\s?)?(?:쿠폰|선물|혜택|메뉴|coupon|voucher|(?:your )?(?:offer|reward|gift)|deal|shop|store|order|account)(?:\t\W)?$/i;
 
 const ENTRIES = (Object.keys(LABELS) as LabelKind[]).flatMap(kind =>
   (['distinct', 'common'] as const).flatMap(group =>
@@ -104,14 +110,28 @@ function findMisreadLabel(line: string): Label[] {
     : [];
 }
 
+function findQualifiedLabel(line: string): Label[] {
+  const match = KOREAN_HEADING.exec(line);
+  const kind =
+    match && QUALIFIED_LABELS.find(([pattern]) => pattern.test(match[2]))?.[1];
+  return kind
+    ? [{ kind, start: match[1].length, end: match[0].length, isHeading: true }]
+    : [];
+}
+
 /** Returns the labels of one line in order, with offsets in `line`. */
 export function findLabels(line: string): Label[] {
+  if (SCREEN_HEADING.test(line)) {
+    return [];
+  }
   const labels = findPhrases(LABEL_INDEX, line).flatMap(match =>
     parseLabel(line, match),
   );
   const startsWithLabel =
     labels.length > 0 && LINE_PREFIX.test(line.slice(0, labels[0].start));
   return removeOverlaps(
-    startsWithLabel ? labels : [...findMisreadLabel(line), ...labels],
+    startsWithLabel
+      ? labels
+      : [...findMisreadLabel(line), ...findQualifiedLabel(line), ...labels],
   );
 }

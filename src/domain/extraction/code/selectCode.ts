@@ -1,0 +1,161 @@
+import type { TextRange } from '../../../types/extraction.types';
+import type { LabelKind } from '../data/labels';
+import { getSegments, type ParsedText } from '../text/parseText';
+import { findMatches, joinPatterns, selectFirst } from '../text/patterns';
+import { repairDigits } from '../text/repairDigits';
+import {
+  createSpan,
+  findRangeAt,
+  getTextBefore,
+  matchSpan,
+  trimSpan,
+  type Span,
+} from '../text/spans';
+import {
+  DIGIT_GROUPS,
+  isMaskedCode,
+  readCodeAt,
+  toNumericCode,
+  toWordCode,
+} from './readCode';
+
+const CONTEXT_LENGTH = 40;
+const UNLABELLED_DIGIT_COUNT = { min: 8, max: 20 };
+
+// "7482 1055 3967 2014"
+const DIGIT_RUN = new RegExp(
+  String.raw`(?<![\w$£€₩+*]|[\w*]-|\d[.,:/])${DIGIT_GROUPS}`,
+  'g',
+);
+// "Card number PIN" above "6280 0531 7742 4827", with the column gap lost
+const CARD_AND_PIN_ROWS =
+  /(?:number|no\.?|#) (?:pin|access code)\n(\d[\d ]{7,30}) \d{3,8}$/im;
+// "with code" or "코드"
+const CODE_CUE =
+  /(?<!(?:zip|post|postal|area|qr|dress|error|sort|tracking|booking|confirmation|security|style|item|product) )\b(?:promo|bar|e)?code\b|\b(?:register|checkout|till|counter|cashier):|(?<!상품 ?|QR ?)코드/gi;
+// "coupon #" or "Enter", which also precede ordinary capitalized words
+const WEAK_CODE_CUE =
+  /\b(?:[Cc]oupon|[Vv]oucher|[Pp]romo|[Cc]ertificate|[Uu]se|[Ee]nter|[Aa]pply|[Qq]uote|[Mm]ention|COUPON(?= ?#))\b(?!\n)|(?:쿠폰|(?<![가-힣] ?)번호)(?=[^\n]{0,16}\d)/g;
+// "SAVE20 at checkout" or "[WELCOME] 입력"
+const CODE_BEFORE_CUE =
+  /(?<![\w-])([A-Z][A-Z\d-]{3,30})["'”’\])]?(?: at (?:the )?checkout|[을를]? ?(?:입력|등록))/;
+// "QX7M-4TRB9K-W2HD", "SPRING20" or "M 482 917" on a line of its own
+const CODE_LINE =
+  /^((?=[A-Z-]{0,30}\d)(?=[\d-]{0,30}[A-Z])[A-Z\d][A-Z\d-]{5,40}|[A-Z]{1,2} ?\d{3} \d{3})(?:\s(?:Copy|COPY|복사).{0,6})?$/;
+
+const NON_CODE_NUMBER = joinPatterns(
+  // "010-0000-0000", "020 7946 0123" or "0800000000"
+  /^(?:0\d{1,3}[ -]\d{3,4}[ -]\d{3,4}|0[1-9]\d{7,9}|0\d{4} \d{6})$/,
+  // "1588-0000", "1-800-555-0142" or "1300 000 000"
+  /^(?:1[568]\d\d[ -]?\d{4}|(?:1[ -])?\d{3}[ -]\d{3}[ -]\d{4}|1[38]00 \d{3} \d{3})$/,
+  // A bank account: "123456-01-234567" or "110-123-456789"
+  /^(?:\d{3,6}-\d{2,3}-\d{6,7}|\d{3}-\d{6}-\d\d-\d{3})$/,
+  // A business number "000-00-00000", a ZIP+4 code or "20270305"
+  /^(?:\d{3}-\d\d-\d{5}|\d{5}-\d{4}|20[23]\d(?:0\d|1[0-2])[0-3]\d)$/,
+);
+// "Order #" or "문의 " before a number
+const OTHER_NUMBER_CUE =
+  /(?:\b(?:order|ref|reference|invoice|receipt|tracking|account|acct|member(?:ship)?|loyalty|clubcard|ticket|case|trans(?:action)?|booking|confirmation|call|phone|tel|abn|vat|sku|isbn|company|policy|registered in [a-z &]{4,18})(?: (?:no|number|id|is|us|on|at)){0,2}|(?:주문|예약|승인|송장|회원|멤버십|접수|계좌|은행|문의|전화|거부|센터)(?: ?번호)?[은는]?)[ \t:.#([]{0,4}$/i;
+
+function findLabelledCodes(parsed: ParsedText, kind: LabelKind): Span[] {
+  return getSegments(parsed, kind).flatMap(
+    ({ start, end }) =>
+      readCodeAt(parsed, start, parsed.text[end] === '\t' ? end : undefined) ??
+      [],
+  );
+}
+
+function isNonCodeNumber(
+  { text }: ParsedText,
+  { start, end }: TextRange,
+): boolean {
+  return NON_CODE_NUMBER.test(text.slice(start, end));
+}
+
+function findCardNumberBesidePin({ maskedText }: ParsedText): Span | undefined {
+  const digits = matchSpan(createSpan(maskedText), CARD_AND_PIN_ROWS);
+  return digits && toNumericCode(digits, UNLABELLED_DIGIT_COUNT);
+}
+
+function findCodeInSentence(parsed: ParsedText): Span | undefined {
+  const cues = [CODE_CUE, WEAK_CODE_CUE].flatMap(pattern =>
+    findMatches(pattern, parsed.maskedText),
+  );
+  return (
+    selectFirst(cues, cue => {
+      const code = readCodeAt(parsed, cue.index + cue[0].length);
+      return code && !isNonCodeNumber(parsed, code) ? code : undefined;
+    }) ??
+    toWordCode(
+      parsed,
+      matchSpan(createSpan(parsed.maskedText), CODE_BEFORE_CUE),
+    )
+  );
+}
+
+function maskRanges(text: string, ranges: TextRange[]): string {
+  const parts = ranges.map(
+    ({ start, end }, index) =>
+      text.slice(ranges[index - 1]?.end ?? 0, start) + '|'.repeat(end - start),
+  );
+  return parts.join('') + text.slice(ranges.at(-1)?.end ?? 0);
+}
+
+function findLongestDigitRun(
+  parsed: ParsedText,
+  dates: TextRange[],
+): Span | undefined {
+  const text = repairDigits(maskRanges(parsed.maskedText, dates));
+  return findMatches(DIGIT_RUN, text)
+    .flatMap(
+      match =>
+        toNumericCode(
+          createSpan(match[0], match.index),
+          UNLABELLED_DIGIT_COUNT,
+        ) ?? [],
+    )
+    .filter(
+      code =>
+        !isNonCodeNumber(parsed, code) &&
+        findRangeAt(parsed.segments, code.start)?.kind !== 'otherNumber' &&
+        !OTHER_NUMBER_CUE.test(
+          getTextBefore(text, code.start, CONTEXT_LENGTH),
+        ) &&
+        !isMaskedCode(parsed, code),
+    )
+    .reduce<Span | undefined>(
+      (longest, code) =>
+        code.text.length > (longest?.text.length ?? 0) ? code : longest,
+      undefined,
+    );
+}
+
+function findCodeLine(parsed: ParsedText): Span | undefined {
+  return selectFirst(parsed.lines, line =>
+    findRangeAt(parsed.segments, line.start)?.kind === 'otherNumber'
+      ? undefined
+      : toWordCode(parsed, matchSpan(trimSpan(line), CODE_LINE)),
+  );
+}
+
+/** `dates` are the ranges of the text that hold dates, in text order. */
+export function selectCode(
+  parsed: ParsedText,
+  dates: TextRange[],
+): Span | undefined {
+  const secondaryCodes = findLabelledCodes(parsed, 'secondaryCode').filter(
+    code => !isNonCodeNumber(parsed, code),
+  );
+  return (
+    findLabelledCodes(parsed, 'code')[0] ??
+    // A short PIN only accompanies a card number, so it is the last choice.
+    secondaryCodes.find(
+      code => code.text.length >= UNLABELLED_DIGIT_COUNT.min,
+    ) ??
+    findCardNumberBesidePin(parsed) ??
+    findCodeInSentence(parsed) ??
+    findLongestDigitRun(parsed, dates) ??
+    findCodeLine(parsed) ??
+    secondaryCodes[0]
+  );
+}

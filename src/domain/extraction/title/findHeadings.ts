@@ -1,0 +1,108 @@
+import type { TextRange } from '../../../types/extraction.types';
+import {
+  CONDITION,
+  DISCOUNT,
+  GENERIC_NAME,
+  ISSUER,
+  PRODUCT,
+  SCREEN_TEXT,
+  SENTENCE,
+} from '../data/vocabulary';
+import { findMisreadChain, HANGUL } from '../text/findChains';
+import type { ParsedText } from '../text/parseText';
+import { findRangeAt, splitSpan, trimSpan, type Span } from '../text/spans';
+
+/** An unlabelled line that can be a brand or a product name. */
+export interface Heading extends Span {
+  lineIndex: number;
+  /** Set when the whole line is a known chain or the labelled place. */
+  brand?: Span;
+}
+
+/** One phone screen holds fewer lines and columns. */
+const MAX_LINE_COUNT = 60;
+const MAX_COLUMN_COUNT = 6;
+const MAX_HEADING_LENGTH = 60;
+// "라떼" or "Fries". Icons are recognized as shorter fragments, and bars as "IllI".
+const WORD = /[가-힣] ?[가-힣]|(?![Iilu]{3})[A-Za-z]{3}/;
+// "\"시험 잘 봐!\"" or "※ 일부 매장 제외"
+const QUOTE_OR_NOTE =
+  /^(?:["“※]|\(광고\)|[-*•·] )|\ufffc|[:?]|\] ?\[|[가-힣]\/.{2,30}\//;
+// "2027.03.05", "1234 5678" or "080-000-0000"
+const DATE_OR_NUMBER =
+  /\d{3}[ -]{0,3}\d{4}|\d\d[./]\d\d?[./]\d|\d월 ?\d|\d까지|[a-z\d],? 20\d\d$/;
+
+function toComparable(text: string): string {
+  return text.replaceAll(' ', '').toLowerCase();
+}
+
+function findBrand(
+  parsed: ParsedText,
+  cell: Span,
+  labelledPlace?: Span,
+): Span | undefined {
+  const chain = findRangeAt(parsed.chains, cell.start);
+  if (chain && chain.end >= cell.end) {
+    return chain;
+  }
+  const isPlace =
+    labelledPlace &&
+    toComparable(labelledPlace.text).startsWith(toComparable(cell.text));
+  return isPlace || (chain && cell.text.endsWith('점'))
+    ? cell
+    : findMisreadChain(cell);
+}
+
+export function isProductText(text: string): boolean {
+  return (
+    text.length <= MAX_HEADING_LENGTH &&
+    WORD.test(text) &&
+    ![
+      DATE_OR_NUMBER,
+      SENTENCE,
+      SCREEN_TEXT,
+      ISSUER,
+      CONDITION,
+      GENERIC_NAME,
+    ].some(pattern => pattern.test(text))
+  );
+}
+
+export function findHeadings(
+  parsed: ParsedText,
+  labelledPlace?: Span,
+  code?: TextRange,
+): Heading[] {
+  return parsed.lines.slice(0, MAX_LINE_COUNT).flatMap((line, lineIndex) => {
+    const segment = findRangeAt(parsed.segments, line.start);
+    if (
+      line.labels.some(label => label.isHeading) ||
+      (segment && segment.kind !== 'title')
+    ) {
+      return [];
+    }
+    return splitSpan(line, '\t')
+      .slice(0, MAX_COLUMN_COUNT)
+      .filter(
+        cell =>
+          !QUOTE_OR_NOTE.test(cell.text) &&
+          !(code && findRangeAt([cell], code.start)),
+      )
+      .map(trimSpan)
+      .filter(cell => cell.text.length > 1)
+      .map(cell => ({
+        ...cell,
+        lineIndex,
+        brand: findBrand(parsed, cell, labelledPlace),
+      }))
+      .filter(
+        ({ brand, text }) =>
+          brand ||
+          (isProductText(text) &&
+            (!parsed.isKorean ||
+              HANGUL.test(text) ||
+              DISCOUNT.test(text) ||
+              PRODUCT.test(text))),
+      );
+  });
+}
