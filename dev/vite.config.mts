@@ -1,7 +1,7 @@
 import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { resolve } from 'node:path';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { viteStaticCopy } from 'vite-plugin-static-copy';
 
 const root = import.meta.dirname;
@@ -25,6 +25,17 @@ const TESSERACT_FILES = [
   'tesseract.js-core/*-lstm.wasm.js',
   '@tesseract.js-data/{eng,kor}/4.0.0_best_int/*.gz',
 ];
+
+// op-sqlite's worker expects a `.wasm` import to be a URL, which in Vite needs `?url`.
+const wasmUrlPlugin: Plugin = {
+  name: 'wasm-url',
+  enforce: 'pre',
+  resolveId(source, importer) {
+    return source.endsWith('.wasm')
+      ? this.resolve(`${source}?url`, importer)
+      : null;
+  },
+};
 
 export default defineConfig(({ mode }) => {
   const reactNativeGlobals = {
@@ -51,7 +62,7 @@ export default defineConfig(({ mode }) => {
         transform: { define: reactNativeGlobals },
       },
     },
-    worker: { format: 'es' },
+    worker: { format: 'es', plugins: () => [wasmUrlPlugin] },
     build: {
       outDir: '../build/preview',
       emptyOutDir: true,

@@ -1,9 +1,14 @@
 import { createWorker, OEM, PSM, type Line, type Worker } from 'tesseract.js';
 
 import type { RecognizedLine } from '../../src/types/recognition.types';
+import { invertDarkImage } from './invertDarkImage';
 
 // Out of 100. Tesseract reads shapes in a product picture as low-confidence lines.
 const MIN_LINE_CONFIDENCE = 60;
+// Example: "12" in "12 %"
+const WORD_PATTERN = /[\p{L}\p{N}]{2}/u;
+// The default global threshold loses text on colored backgrounds. Sauvola's needs dark text.
+const SAUVOLA_THRESHOLDING = '2';
 
 let workerPromise: Promise<Worker> | undefined;
 
@@ -20,6 +25,7 @@ async function startWorker(): Promise<Worker> {
     preserve_interword_spaces: '1',
     // Screenshots state no resolution, and Tesseract logs each estimate as an error.
     user_defined_dpi: '300',
+    thresholding_method: SAUVOLA_THRESHOLDING,
   });
   return worker;
 }
@@ -39,11 +45,12 @@ function convertLine({ text, bbox }: Line): RecognizedLine {
 export async function recognizeText(image: Blob): Promise<RecognizedLine[]> {
   workerPromise ??= startWorker();
   const worker = await workerPromise;
-  const { data } = await worker.recognize(image, {}, { blocks: true });
+  const lightImage = await invertDarkImage(image);
+  const { data } = await worker.recognize(lightImage, {}, { blocks: true });
   return (data.blocks ?? [])
     .flatMap(block => block.paragraphs)
     .flatMap(paragraph => paragraph.lines)
     .filter(line => line.confidence >= MIN_LINE_CONFIDENCE)
     .map(convertLine)
-    .filter(line => line.text !== '');
+    .filter(line => WORD_PATTERN.test(line.text));
 }

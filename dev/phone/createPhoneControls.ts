@@ -1,6 +1,6 @@
 import { add, type Duration } from 'date-fns';
 
-import type { createServices } from '../../src/services/createServices';
+import type { Services } from '../../src/services/createServices';
 import type {
   Adapters,
   PermissionStatus,
@@ -18,10 +18,7 @@ import { deviceStore, processStore, type Language } from './deviceStore';
 export type PhoneControls = ReturnType<typeof createPhoneControls>;
 
 /** What the panel can read and do. These functions run in the phone's frame. */
-export function createPhoneControls(
-  adapters: Adapters,
-  services: ReturnType<typeof createServices>,
-) {
+export function createPhoneControls(adapters: Adapters, services: Services) {
   const { getNow } = adapters.clock;
   const { language } = deviceStore.getState();
   const sessionStore = services.stores.session;

@@ -1,5 +1,6 @@
 import JsBarcode from 'jsbarcode';
 
+import { splitCodeIntoGroups } from '../../src/domain/benefits/couponCode';
 import { ILLUSTRATIONS, type IllustrationName } from './illustrations';
 
 interface CouponImageOptions {
@@ -35,8 +36,6 @@ const LABELS = {
   en: { place: 'Redeem at', expiry: 'Valid until' },
   ko: { place: '교환처', expiry: '유효기간' },
 };
-// Example: "4821" and "9035" in "482190357716"
-const NON_FINAL_GROUP_PATTERN = /.{4}(?=.)/g;
 
 function drawText(
   context: Context,
@@ -98,9 +97,9 @@ export async function drawCouponImage({
   );
   const canvas = document.createElement('canvas');
   const context = Object.assign(canvas, COUPON_IMAGE_SIZE).getContext('2d')!;
-  const groupedCode = code.replace(NON_FINAL_GROUP_PATTERN, '$& ');
+  const groupedCode = splitCodeIntoGroups(code).join(' ');
 
-  // Kerning joins ".1" in a date, which Tesseract then reads without the period.
+  // Spacing separates the periods of a date from its digits for text recognition.
   context.fontKerning = 'none';
   context.letterSpacing = '1px';
   await drawBackground(context, illustration);

@@ -14,6 +14,7 @@ export interface SampleCoupon extends Record<Language, SampleText> {
   /** Absent for a coupon that arrived as a text message. */
   illustration?: IllustrationName;
   daysSinceUse?: number;
+  isImageDeleted?: boolean;
   /** Amounts in KRW. */
   balance?: {
     initialAmount: number;
@@ -105,10 +106,11 @@ export const SAVED_COUPONS: SampleCoupon[] = [
   },
   {
     en: { place: 'Scoop House', title: 'Pint of ice cream' },
-    ko: { place: '스쿱하우스', title: '파인트 아이스크림' },
+    ko: { place: '아이스하우스', title: '파인트 아이스크림' },
     code: '571903468824',
     daysUntilExpiry: 9,
     daysSinceUse: 15,
+    isImageDeleted: true,
     illustration: 'iceCream',
   },
   {
@@ -137,7 +139,7 @@ export const SHARED_COUPONS = [
   },
   {
     en: { place: 'Scoop House', title: 'Triple scoop cup' },
-    ko: { place: '스쿱하우스', title: '트리플 아이스크림' },
+    ko: { place: '아이스하우스', title: '트리플 아이스크림' },
     code: '571928406137',
     daysUntilExpiry: 31,
     illustration: 'iceCream',
