@@ -1,4 +1,4 @@
-"""Reuses SMTP connections, because a TLS handshake costs as much as the rest of a sign-in."""
+"""Reuses SMTP connections, because the TLS handshake is the most expensive step of a sign-in."""
 
 import asyncio
 import ssl

@@ -43,8 +43,7 @@ async def test_client_secret_is_signed_with_team_key(client, apple, session_toke
 
     client_secret = jwt.decode_complete(
         apple.token_requests[0]["client_secret"],
-        CLIENT_SECRET_KEY.public_key(),
-        algorithms=["ES256"],
+        jwt.Key.load(CLIENT_SECRET_KEY.public_key(), "ES256"),
         audience="https://appleid.apple.com",
     )
     assert client_secret["header"]["kid"] == "KEY1234567"

@@ -45,7 +45,7 @@ async def test_token_for_configured_client_id_is_accepted(client, apple, client_
         pytest.param({"key_id": "unpublished"}, id="unknown kid"),
         pytest.param({"algorithm": "RS512"}, id="RS512"),
         pytest.param({"algorithm": "HS256", "key": SECRET_KEY}, id="HS256"),
-        pytest.param({"algorithm": "none", "key": ""}, id="unsigned"),
+        pytest.param({"algorithm": "none"}, id="unsigned"),
     ],
 )
 async def test_invalid_token_is_rejected(client, apple, overrides):

@@ -110,9 +110,5 @@ class HttpAppleClient:
             "iat": issued_at,
             "exp": issued_at + CLIENT_SECRET_TTL,
         }
-        return jwt.encode(
-            claims,
-            self._settings.private_key.get_secret_value(),
-            algorithm="ES256",
-            headers={"kid": self._settings.key_id},
-        )
+        key = jwt.Key.load(self._settings.private_key.get_secret_value(), "ES256")
+        return jwt.encode(claims, key, headers={"kid": self._settings.key_id})

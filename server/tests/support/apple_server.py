@@ -69,9 +69,10 @@ class AppleServer:
             "email_verified": True,
             **overrides,
         }
+        key_material = key or get_signing_key(key_id)
         return jwt.encode(
             {name: value for name, value in claims.items() if value is not None},
-            get_signing_key(key_id) if key is None else key,
+            None if algorithm == "none" else jwt.Key.load(key_material, algorithm),
             algorithm,
             headers={"kid": key_id},
         )
