@@ -12,6 +12,7 @@ jest.mock('@react-native-clipboard/clipboard', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('react-native-fs', () => ({}));
+jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-share-menu', () => ({}));
 
 // These libraries read their native module at import.
