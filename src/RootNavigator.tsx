@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { TabBar } from './components/TabBar';
 import { useExternalNavigation } from './hooks/useExternalNavigation';
+import { useSnackbarTimeout } from './hooks/useSnackbarTimeout';
 import { useStoreValue } from './hooks/useStoreValue';
 import { useTheme } from './libs/theme/useTheme';
 import { AddSheetScreen } from './screens/AddSheet/AddSheetScreen';
@@ -52,6 +53,7 @@ export function RootNavigator() {
   const isMotionReduced = useReducedMotion();
   const isSignedIn = useStoreValue('session', state => state.account !== null);
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  useSnackbarTimeout();
 
   return (
     <NavigationContainer

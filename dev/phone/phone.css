@@ -52,3 +52,8 @@ body > [style*='safe-area-inset-top'] {
   color: light-dark(#2a2a2a, #f5f5f5);
   font: 20px 'Pretendard-SemiBold';
 }
+
+/* On a phone, a multiline TextInput without a height grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { splitCodeIntoGroups } from '../domain/benefits/couponCode';
+import { splitCodeIntoRows } from '../domain/benefits/couponCode';
 import type { ColorName } from '../libs/theme/colors';
 import { AppText } from './AppText';
 
@@ -16,27 +16,31 @@ export function CouponCode({ code, color }: Props) {
       accessible
       role="img"
       aria-label={[...code].join(' ')}
-      style={styles.groups}
+      style={styles.code}
     >
-      {splitCodeIntoGroups(code).map((group, index) => (
-        <AppText
-          key={index}
-          size="code"
-          font="monospace"
-          color={color}
-          align="center"
-          style={styles.group}
-        >
-          {group}
-        </AppText>
+      {splitCodeIntoRows(code).map((groups, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {groups.map((group, groupIndex) => (
+            <AppText
+              key={groupIndex}
+              size="code"
+              font="monospace"
+              color={color}
+              align="center"
+              style={styles.group}
+            >
+              {group}
+            </AppText>
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  groups: {
-    alignSelf: 'stretch',
+  code: { alignSelf: 'stretch' },
+  row: {
     columnGap: 12,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -38,16 +38,16 @@ export function FieldFrame({
         hasError && styles.error,
       ]}
     >
-      <View style={styles.content}>
-        <View style={styles.labelRow}>
-          <AppText size="footnote" color="textSecondary" style={styles.content}>
-            {label}
-          </AppText>
-          {needsCheck && <Tag label={t('confirm.pleaseCheck')} />}
-        </View>
-        {children}
+      <View style={styles.row}>
+        <AppText size="footnote" color="textSecondary" style={styles.content}>
+          {label}
+        </AppText>
+        {needsCheck && <Tag label={t('confirm.pleaseCheck')} />}
       </View>
-      {icon && <Icon name={icon} />}
+      <View style={styles.row}>
+        <View style={styles.content}>{children}</View>
+        {icon && <Icon name={icon} size={22} />}
+      </View>
     </View>
   );
 }
@@ -55,13 +55,11 @@ export function FieldFrame({
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     frame: {
-      alignItems: 'center',
       backgroundColor: colors.surface,
       borderColor: colors.surface,
       borderRadius: RADII.field,
       borderWidth: 1,
-      flexDirection: 'row',
-      gap: 8,
+
       paddingBottom: 7,
       paddingLeft: 14,
       paddingRight: 10,
@@ -74,7 +72,7 @@ const useStyles = createStylesHook(colors =>
     focused: { borderColor: colors.text },
     error: { borderColor: colors.dangerText },
     content: { flex: 1 },
-    labelRow: {
+    row: {
       alignItems: 'center',
       flexDirection: 'row',
       gap: 4,

@@ -33,6 +33,7 @@ interface TicketSummaryProps {
   title: string;
   caption: string;
   balanceText?: string;
+  footnote?: string;
 }
 
 export function TicketSummary({
@@ -41,6 +42,7 @@ export function TicketSummary({
   title,
   caption,
   balanceText,
+  footnote,
 }: TicketSummaryProps) {
   const styles = useStyles();
   return (
@@ -68,6 +70,11 @@ export function TicketSummary({
         <AppText size="footnote" color="textSecondary">
           {caption}
         </AppText>
+        {footnote && (
+          <AppText size="footnote" color="textSecondary">
+            {footnote}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -63,6 +63,7 @@ export function createServices(adapters: Adapters) {
     i18n: context.i18n,
     stores,
     showSnackbar: context.showSnackbar,
+    hideSnackbar: () => stores.snackbar.setState({ message: null }),
     accountDeletion,
     app: createAppService(context, {
       accountDeletion,

@@ -33,9 +33,10 @@ function ArchivedBenefitRowView({ benefit, onOpenActions }: Props) {
       ? t('archive.usedToday')
       : t('archive.usedOn', { date });
   }
-  const caption = benefit.imageDeletedAt
-    ? `${describeStatus()} · ${t('archive.imageRemoved')}`
-    : describeStatus();
+  const caption = describeStatus();
+  const footnote = benefit.imageDeletedAt
+    ? t('archive.imageRemoved')
+    : undefined;
 
   return (
     <TicketCard
@@ -49,7 +50,9 @@ function ArchivedBenefitRowView({ benefit, onOpenActions }: Props) {
       }
     >
       <Touchable
-        aria-label={[title, place, caption].filter(Boolean).join(', ')}
+        aria-label={[title, place, caption, footnote]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => navigation.navigate('Detail', { benefitId: benefit.id })}
       >
         <TicketSummary
@@ -57,6 +60,7 @@ function ArchivedBenefitRowView({ benefit, onOpenActions }: Props) {
           place={place}
           title={title}
           caption={caption}
+          footnote={footnote}
         />
       </Touchable>
     </TicketCard>

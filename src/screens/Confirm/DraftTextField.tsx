@@ -5,6 +5,9 @@ import { TextField } from '../../components/TextField';
 import { MAX_FIELD_LENGTHS } from '../../domain/benefits/detailsSchema';
 import type { BenefitDraft } from './useBenefitDraft';
 
+// The fields wrap so that a long value can be checked, but hold one line: "Iced\r\nAmericano"
+const LINE_BREAKS = /[\r\n]+/g;
+
 type TextFieldName = keyof typeof MAX_FIELD_LENGTHS;
 
 interface Props {
@@ -31,6 +34,8 @@ export function DraftTextField({ draft, name, nextName }: Props) {
   return (
     <TextField
       ref={field.ref}
+      multiline
+      scrollEnabled={false}
       label={t(`confirm.field.${name}`)}
       placeholder={t(
         name === 'title' ? 'confirm.titlePlaceholder' : 'confirm.optional',
@@ -45,7 +50,9 @@ export function DraftTextField({ draft, name, nextName }: Props) {
       keyboardType={isCode ? 'numbers-and-punctuation' : 'default'}
       enterKeyHint={nextName ? 'next' : 'done'}
       submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
-      onChangeText={text => draft.editField(name, text)}
+      onChangeText={text =>
+        draft.editField(name, text.replace(LINE_BREAKS, ' '))
+      }
       onSubmitEditing={nextName && (() => draft.form.setFocus(nextName))}
     />
   );

@@ -9,7 +9,7 @@ import { Barcode } from '../../components/Barcode';
 import { CouponCode } from '../../components/CouponCode';
 import { IconButton } from '../../components/IconButton';
 import { StoredImage } from '../../components/StoredImage';
-import { RADII } from '../../libs/theme/layout';
+import { HEADER_HEIGHT, RADII } from '../../libs/theme/layout';
 import { createStylesHook } from '../../libs/theme/useTheme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { useScanningDisplay } from './useScanningDisplay';
@@ -43,7 +43,7 @@ export function FullscreenScreen({
             style={[
               styles.content,
               {
-                paddingTop: insets.top,
+                paddingTop: insets.top + HEADER_HEIGHT,
                 paddingBottom: insets.bottom + HINT_CLEARANCE,
               },
               contentStyle,
