@@ -7,7 +7,7 @@ import { hasErrorCode, hasErrorText } from './nativeErrors';
 const FILE_SCHEME = 'file://';
 /** NSFileWriteOutOfSpaceError, as react-native-fs formats it. */
 const IOS_OUT_OF_SPACE_CODE = 'ENSCOCOAERRORDOMAIN640';
-/** Larger than any single writeFile or appendFile call of the app. */
+/** Above the size of the largest image. */
 const LOW_STORAGE_BYTE_COUNT = 16 * 1024 * 1024;
 
 export function convertPathToUri(path: string): string {
