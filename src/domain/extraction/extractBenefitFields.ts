@@ -3,24 +3,47 @@ import type {
   ExtractedField,
   ExtractionResult,
 } from '../../types/extraction.types';
-import { MAX_FIELD_LENGTHS } from '../benefits/detailsSchema';
 import { selectCode } from './code/selectCode';
 import { findDates } from './expiry/findDates';
 import { selectExpiry } from './expiry/selectExpiry';
 import { isCouponText } from './isCouponText';
 import { findLabelledPlace, inferPlace } from './place/selectPlace';
-import { parseText } from './text/parseText';
-import { sliceSpan, trimSpan, type Span } from './text/spans';
+import { parseText, type ParsedText } from './text/parseText';
+import type { Span } from './text/spans';
 import { findProductLines } from './title/findProductLines';
-import { selectTitle } from './title/selectTitle';
+import { findLabelledTitle, inferTitle } from './title/selectTitle';
 
-function limitLength(
-  span: Span | undefined,
-  maxLength: number,
-): Span | undefined {
-  return span && span.text.length > maxLength
-    ? trimSpan(sliceSpan(span, 0, maxLength))
-    : span;
+function selectNames(
+  parsed: ParsedText,
+  code?: Span,
+  expiry?: Span,
+): { title?: Span; place?: Span } {
+  const labelledPlace = findLabelledPlace(parsed);
+  const labelledTitle = findLabelledTitle(parsed, labelledPlace, code);
+  if (labelledPlace && labelledTitle) {
+    return { title: labelledTitle, place: labelledPlace };
+  }
+  const productLines = findProductLines(parsed, {
+    labelledPlace,
+    code,
+    expiry,
+  });
+  const place = labelledPlace ?? inferPlace({ parsed, productLines, code });
+  return {
+    title: labelledTitle ?? inferTitle(parsed, productLines.title, place),
+    place,
+  };
+}
+
+function setField(
+  result: ExtractionResult,
+  field: ExtractedField,
+  span?: Span,
+): void {
+  if (span?.text) {
+    result[field] = span.text;
+    result.ranges[field] = { start: span.start, end: span.end };
+  }
 }
 
 /** Reads a coupon from pasted or recognized text. An uncertain field stays empty. */
@@ -36,46 +59,25 @@ export function extractBenefitFields(
     today,
   );
   const code = selectCode(parsed, dates);
-  if (!isCouponText(parsed, code !== undefined, expiry !== undefined)) {
-    return {
-      confidence: { expiresOn: 0 },
-      isYearInferred: false,
-      normalizedText: parsed.text,
-      ranges: {},
-      dateCandidates: candidates,
-    };
-  }
-
-  const labelledPlace = findLabelledPlace(parsed);
-  const productLines = findProductLines(parsed, {
-    labelledPlace,
-    code,
-    expiry,
-  });
-  const place = labelledPlace ?? inferPlace(parsed, productLines, code);
-  const title = limitLength(
-    selectTitle(parsed, { productLine: productLines.title, place, code }),
-    MAX_FIELD_LENGTHS.title,
+  const isCoupon = isCouponText(
+    parsed,
+    code !== undefined,
+    expiry !== undefined,
   );
 
   const result: ExtractionResult = {
-    confidence: { expiresOn: confidence },
-    isYearInferred,
+    confidence: { expiresOn: isCoupon ? confidence : 0 },
+    isYearInferred: isCoupon && isYearInferred,
     normalizedText: parsed.text,
     ranges: {},
     dateCandidates: candidates,
   };
-  const fields: [ExtractedField, Span | undefined][] = [
-    ['title', title],
-    ['place', place],
-    ['code', code],
-    ['expiresOn', expiry],
-  ];
-  for (const [field, span] of fields) {
-    if (span?.text) {
-      result[field] = span.text;
-      result.ranges[field] = { start: span.start, end: span.end };
-    }
+  if (isCoupon) {
+    const { title, place } = selectNames(parsed, code, expiry);
+    setField(result, 'title', title);
+    setField(result, 'place', place);
+    setField(result, 'code', code);
+    setField(result, 'expiresOn', expiry);
   }
   return result;
 }

@@ -1,4 +1,3 @@
-import type { LabelKind } from './data/labels';
 import type { ParsedText } from './text/parseText';
 import { joinPatterns } from './text/patterns';
 
@@ -33,11 +32,13 @@ export function isCouponText(
   hasCode: boolean,
   hasExpiry: boolean,
 ): boolean {
-  const hasLabel = (kind: LabelKind) =>
-    segments.some(segment => segment.kind === kind);
-  const hasExpiryLabel = hasLabel('expiry') || hasLabel('updatedExpiry');
+  const labelKinds = segments.map(({ kind }) => kind);
+  const hasExpiryLabel =
+    labelKinds.includes('expiry') || labelKinds.includes('updatedExpiry');
   const hasCouponLayout =
-    hasExpiryLabel && hasExpiry && (hasLabel('title') || hasLabel('code'));
+    hasExpiryLabel &&
+    hasExpiry &&
+    (labelKinds.includes('title') || labelKinds.includes('code'));
   if (hasCouponLayout || COUPON_WORD.test(maskedText)) {
     return true;
   }

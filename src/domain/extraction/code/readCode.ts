@@ -1,6 +1,5 @@
 import { MAX_FIELD_LENGTHS } from '../../benefits/detailsSchema';
 import type { ParsedText } from '../text/parseText';
-import { repairDigits } from '../text/repairDigits';
 import {
   createSpan,
   findRangeAt,
@@ -95,7 +94,10 @@ export function readCodeAt(
     offset,
   );
   const value = removePrefix(window, CODE_PREFIX);
-  const repairedValue = { ...value, text: repairDigits(value.text) };
+  const repairedValue = createSpan(
+    parsed.repairedText.slice(value.start, value.end),
+    value.start,
+  );
   const spacedGroups =
     matchSpan(repairedValue, LEADING_SPACED_GROUPS) &&
     matchSpan(value, LEADING_SPACED_GROUPS);

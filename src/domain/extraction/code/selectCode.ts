@@ -1,8 +1,12 @@
 import type { TextRange } from '../../../types/extraction.types';
 import type { LabelKind } from '../data/labels';
 import { getSegments, type ParsedText } from '../text/parseText';
-import { findMatches, joinPatterns, selectFirst } from '../text/patterns';
-import { repairDigits } from '../text/repairDigits';
+import {
+  findMatches,
+  joinPatterns,
+  selectAll,
+  selectFirst,
+} from '../text/patterns';
 import {
   createSpan,
   findRangeAt,
@@ -24,7 +28,7 @@ const UNLABELLED_DIGIT_COUNT = { min: 8, max: 20 };
 
 // "7482 1055 3967 2014"
 const DIGIT_RUN = new RegExp(
-  String.raw`(?<![\w$£€₩+*]|[\w*]-|\d[.,:/])${DIGIT_GROUPS}`,
+  String.raw`(?=\d)(?<![\w$£€₩+*]|[\w*]-|\d[.,:/])${DIGIT_GROUPS}`,
   'g',
 );
 // "Card number PIN" above "6280 0531 7742 4827", with the column gap lost
@@ -58,10 +62,8 @@ const OTHER_NUMBER_CUE =
   /(?:\b(?:order|ref|reference|invoice|receipt|tracking|account|acct|member(?:ship)?|loyalty|clubcard|ticket|case|trans(?:action)?|booking|confirmation|call|phone|tel|abn|vat|sku|isbn|company|policy|registered in [a-z &]{4,18})(?: (?:no|number|id|is|us|on|at)){0,2}|(?:주문|예약|승인|송장|회원|멤버십|접수|계좌|은행|문의|전화|거부|센터)(?: ?번호)?[은는]?)[ \t:.#([]{0,4}$/i;
 
 function findLabelledCodes(parsed: ParsedText, kind: LabelKind): Span[] {
-  return getSegments(parsed, kind).flatMap(
-    ({ start, end }) =>
-      readCodeAt(parsed, start, parsed.text[end] === '\t' ? end : undefined) ??
-      [],
+  return selectAll(getSegments(parsed, kind), ({ start, end }) =>
+    readCodeAt(parsed, start, parsed.text[end] === '\t' ? end : undefined),
   );
 }
 
@@ -78,9 +80,10 @@ function findCardNumberBesidePin({ maskedText }: ParsedText): Span | undefined {
 }
 
 function findCodeInSentence(parsed: ParsedText): Span | undefined {
-  const cues = [CODE_CUE, WEAK_CODE_CUE].flatMap(pattern =>
-    findMatches(pattern, parsed.maskedText),
-  );
+  const cues = [
+    ...findMatches(CODE_CUE, parsed.maskedText),
+    ...findMatches(WEAK_CODE_CUE, parsed.maskedText),
+  ];
   return (
     selectFirst(cues, cue => {
       const code = readCodeAt(parsed, cue.index + cue[0].length);
@@ -105,15 +108,10 @@ function findLongestDigitRun(
   parsed: ParsedText,
   dates: TextRange[],
 ): Span | undefined {
-  const text = repairDigits(maskRanges(parsed.maskedText, dates));
-  return findMatches(DIGIT_RUN, text)
-    .flatMap(
-      match =>
-        toNumericCode(
-          createSpan(match[0], match.index),
-          UNLABELLED_DIGIT_COUNT,
-        ) ?? [],
-    )
+  const text = maskRanges(parsed.repairedText, dates);
+  return selectAll(findMatches(DIGIT_RUN, text), match =>
+    toNumericCode(createSpan(match[0], match.index), UNLABELLED_DIGIT_COUNT),
+  )
     .filter(
       code =>
         !isNonCodeNumber(parsed, code) &&
@@ -138,24 +136,28 @@ function findCodeLine(parsed: ParsedText): Span | undefined {
   );
 }
 
+function findSecondaryCode(
+  parsed: ParsedText,
+  minLength: number,
+): Span | undefined {
+  return findLabelledCodes(parsed, 'secondaryCode').find(
+    code => code.text.length >= minLength && !isNonCodeNumber(parsed, code),
+  );
+}
+
 /** `dates` are the ranges of the text that hold dates, in text order. */
 export function selectCode(
   parsed: ParsedText,
   dates: TextRange[],
 ): Span | undefined {
-  const secondaryCodes = findLabelledCodes(parsed, 'secondaryCode').filter(
-    code => !isNonCodeNumber(parsed, code),
-  );
   return (
-    findLabelledCodes(parsed, 'code')[0] ??
-    // A short PIN only accompanies a card number, so it is the last choice.
-    secondaryCodes.find(
-      code => code.text.length >= UNLABELLED_DIGIT_COUNT.min,
-    ) ??
+    findLabelledCodes(parsed, 'code').at(0) ??
+    findSecondaryCode(parsed, UNLABELLED_DIGIT_COUNT.min) ??
     findCardNumberBesidePin(parsed) ??
     findCodeInSentence(parsed) ??
     findLongestDigitRun(parsed, dates) ??
     findCodeLine(parsed) ??
-    secondaryCodes[0]
+    // A short PIN mostly accompanies a card number, so it is the last choice.
+    findSecondaryCode(parsed, 0)
   );
 }

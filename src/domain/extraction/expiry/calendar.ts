@@ -1,6 +1,12 @@
 import { getDaysInMonth, isExists } from 'date-fns';
 import type { CalendarDate } from '../../../types/benefit.types';
-import { LAST_DAY } from './dateFormats';
+import { LAST_DAY } from './dateParts';
+
+const MIN_MONTH_LENGTH = 28;
+
+function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
 
 /** Returns undefined for a day that the month does not have. `month` is 1 to 12. */
 export function createCalendarDate(
@@ -10,10 +16,13 @@ export function createCalendarDate(
 ): CalendarDate | undefined {
   const dayOfMonth =
     day === LAST_DAY ? getDaysInMonth(new Date(year, month - 1)) : day;
-  return isExists(year, month - 1, dayOfMonth)
-    ? [year, month, dayOfMonth]
-        .map(part => String(part).padStart(2, '0'))
-        .join('-')
+  const isPossible =
+    month >= 1 &&
+    month <= 12 &&
+    dayOfMonth >= 1 &&
+    (dayOfMonth <= MIN_MONTH_LENGTH || isExists(year, month - 1, dayOfMonth));
+  return isPossible
+    ? `${year}-${formatTwoDigits(month)}-${formatTwoDigits(dayOfMonth)}`
     : undefined;
 }
 

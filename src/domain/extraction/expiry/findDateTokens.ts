@@ -1,11 +1,11 @@
 import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
 import type { ParsedText } from '../text/parseText';
-import { findMatches } from '../text/patterns';
-import { repairDigits } from '../text/repairDigits';
+import { findMatches, selectAll } from '../text/patterns';
 import { getTextBefore, removeOverlaps } from '../text/spans';
 import { getMonthNumber, parseWeekday } from './calendar';
-import { DATE_FORMATS, type DateParts } from './dateFormats';
+import { DATE_FORMAT_GROUPS } from './dateFormats';
+import type { DateParts, FormatContext } from './dateParts';
 
 /** Text in the form of a date. */
 export interface DateToken extends TextRange {
@@ -55,46 +55,57 @@ function createToken(
 function findDayOnlyRangeEnd(
   text: string,
   { suffixEnd, readings }: DateToken,
-): DateToken[] {
+): DateToken | undefined {
   const match = DAY_ONLY_RANGE_END.exec(
     text.slice(suffixEnd, suffixEnd + CONTEXT_LENGTH),
   );
   if (!match || Number(match[2]) <= readings[0].day) {
-    return [];
+    return undefined;
   }
   const year = match[3] ? Number(match[3]) : readings[0].year;
-  return [
-    createToken(text, {
-      start: suffixEnd + match[1].length,
-      end: suffixEnd + match[0].length,
-      readings: [{ year, month: readings[0].month, day: Number(match[2]) }],
-      needsCue: true,
-    }),
-  ];
+  return createToken(text, {
+    start: suffixEnd + match[1].length,
+    end: suffixEnd + match[0].length,
+    readings: [{ year, month: readings[0].month, day: Number(match[2]) }],
+    needsCue: true,
+  });
+}
+
+function matchDateFormats(text: string, context: FormatContext): DateMatch[] {
+  const matches: DateMatch[] = [];
+  for (const { formats } of DATE_FORMAT_GROUPS.filter(({ marker }) =>
+    marker.test(text),
+  )) {
+    for (const { pattern, parse, needsCue = false } of formats) {
+      for (const match of findMatches(pattern, text)) {
+        const readings = parse(match.slice(1), context);
+        matches.push({
+          start: match.index,
+          end: match.index + match[0].length,
+          readings,
+          needsCue,
+        });
+      }
+    }
+  }
+  return removeOverlaps(matches);
 }
 
 /** Returns the tokens in text order. */
 export function findDateTokens(
-  { maskedText, isKorean }: ParsedText,
+  { repairedText: text, isKorean }: ParsedText,
   today: CalendarDate,
 ): DateToken[] {
-  const text = repairDigits(maskedText);
   const context = {
     isKorean,
-    isPaymentCard: PAYMENT_CARD.test(text),
+    isPaymentCard: !isKorean && PAYMENT_CARD.test(text),
     currentMonth: getMonthNumber(today),
   };
-  const matches = DATE_FORMATS.flatMap(({ pattern, parse, needsCue = false }) =>
-    findMatches(pattern, text).map(match => ({
-      start: match.index,
-      end: match.index + match[0].length,
-      readings: parse(match.slice(1), context),
-      needsCue,
-    })),
+  const tokens = matchDateFormats(text, context).map(match =>
+    createToken(text, match),
   );
-  const tokens = removeOverlaps(matches).map(match => createToken(text, match));
   return removeOverlaps([
     ...tokens,
-    ...tokens.flatMap(token => findDayOnlyRangeEnd(text, token)),
+    ...selectAll(tokens, token => findDayOnlyRangeEnd(text, token)),
   ]);
 }

@@ -3,10 +3,12 @@ import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
 import { parseCalendarDate } from '../../dates';
 import type { ParsedText } from '../text/parseText';
+import { selectAll } from '../text/patterns';
 import { createCalendarDate, getYearNumber } from './calendar';
-import type { DateParts } from './dateFormats';
+import type { DateParts } from './dateParts';
 import { findDateTokens, type DateToken } from './findDateTokens';
-import { getDateRole, isDateRange, type DateRole } from './getDateRole';
+import { isDateRange } from './getDateContext';
+import { getDateRole, type DateRole } from './getDateRole';
 
 export interface DateMention extends TextRange {
   role: DateRole;
@@ -17,9 +19,8 @@ export interface DateMention extends TextRange {
 
 /** A year further from today than this is a misreading or no date at all. */
 const MAX_YEAR_DISTANCE = 11;
-/** February 29 can be four years ahead. */
-const UPCOMING_YEAR_OFFSETS = [0, 1, 2, 3, 4];
-const WEEKDAY_YEAR_OFFSETS = [0, 1];
+const YEAR_OFFSETS = [0, 1];
+const LEAP_YEAR_OFFSETS = [0, 1, 2, 3, 4];
 
 function filterByWeekday(
   dates: CalendarDate[],
@@ -36,28 +37,25 @@ function inferDate(
   weekday: number | undefined,
   anchor: CalendarDate,
 ): CalendarDate | undefined {
-  const getDates = (yearOffsets: number[]) =>
-    yearOffsets.flatMap(
-      offset =>
-        createCalendarDate(getYearNumber(anchor) + offset, month, day) ?? [],
-    );
+  const yearOffsets =
+    month === 2 && day === 29 ? LEAP_YEAR_OFFSETS : YEAR_OFFSETS;
+  const dates = selectAll(yearOffsets, offset =>
+    createCalendarDate(getYearNumber(anchor) + offset, month, day),
+  );
   return (
-    filterByWeekday(getDates(WEEKDAY_YEAR_OFFSETS), weekday)[0] ??
-    getDates(UPCOMING_YEAR_OFFSETS).find(date => date >= anchor)
+    filterByWeekday(dates, weekday)[0] ?? dates.find(date => date >= anchor)
   );
 }
 
 /** "25/03/2027" proves that the other dates of its text are day-first. */
 function findProvenOrder(tokens: DateToken[]): DateParts['order'] {
-  const orders = new Set(
-    tokens.flatMap(({ readings, needsCue }) => {
-      const possibleReadings = readings.filter(({ month }) => month <= 12);
-      return !needsCue && possibleReadings.length === 1
-        ? (possibleReadings[0].order ?? [])
-        : [];
-    }),
-  );
-  return orders.size === 1 ? [...orders][0] : undefined;
+  const orders = selectAll(tokens, ({ readings, needsCue }) => {
+    const possibleReadings = readings.filter(({ month }) => month <= 12);
+    return !needsCue && possibleReadings.length === 1
+      ? possibleReadings[0].order
+      : undefined;
+  });
+  return orders.every(order => order === orders[0]) ? orders[0] : undefined;
 }
 
 function resolveToken(
@@ -65,19 +63,18 @@ function resolveToken(
   provenOrder: DateParts['order'],
   anchor: CalendarDate,
 ): CalendarDate[] {
-  const dates = token.readings
-    .filter(({ order }) => !order || !provenOrder || order === provenOrder)
-    .flatMap(
-      parts =>
-        (parts.year === undefined
-          ? inferDate(parts, token.weekday, anchor)
-          : createCalendarDate(parts.year, parts.month, parts.day)) ?? [],
-    )
-    .filter(
-      date =>
-        Math.abs(getYearNumber(date) - getYearNumber(anchor)) <=
-        MAX_YEAR_DISTANCE,
-    );
+  const readings = token.readings.filter(
+    ({ order }) => !order || !provenOrder || order === provenOrder,
+  );
+  const dates = selectAll(readings, parts =>
+    parts.year === undefined
+      ? inferDate(parts, token.weekday, anchor)
+      : createCalendarDate(parts.year, parts.month, parts.day),
+  ).filter(
+    date =>
+      Math.abs(getYearNumber(date) - getYearNumber(anchor)) <=
+      MAX_YEAR_DISTANCE,
+  );
   if (dates.length < 2) {
     return dates;
   }
@@ -106,7 +103,8 @@ export function findDates(
       return;
     }
     const previous = mentions.at(-1);
-    const isRangeEnd = isDateRange(parsed.maskedText, tokens[index - 1], token);
+    const isRangeEnd =
+      index > 0 && isDateRange(parsed.maskedText, tokens[index - 1], token);
     const rangeStart =
       isRangeEnd && !previous?.isYearInferred ? previous?.dates[0] : undefined;
     const dates = resolveToken(

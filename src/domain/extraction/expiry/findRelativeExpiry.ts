@@ -58,7 +58,7 @@ const RELATIVE_FORMATS: RelativeFormat[] = [
   {
     // "60 days from the issue date"
     pattern: new RegExp(
-      String.raw`(?<!(?:return|refund|cancel)[^.\n]{0,30})\b${ENGLISH_DURATION} (?:from|after|of) (?:the |your )?(?:date of |date it was )?(?:issu|purchas|receipt|this e-?mail|today)[a-z]*`,
+      String.raw`\b${ENGLISH_DURATION}(?<!(?:return|refund|cancel)[^.\n]{0,40}) (?:from|after|of) (?:the |your )?(?:date of |date it was )?(?:issu|purchas|receipt|this e-?mail|today)[a-z]*`,
       'i',
     ),
     getDuration: parseDuration,

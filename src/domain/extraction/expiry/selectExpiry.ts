@@ -96,13 +96,16 @@ function findDeadlines(context: ExpiryContext): DateMention[] {
     : filterByRole(context, 'deadline');
 }
 
+/** The end of a promotion counts only when the coupon has no period of its own. */
 function findPromotionEnd(context: ExpiryContext): DateMention[] {
-  const hasOwnValidity =
-    getSegments(context.parsed, 'expiry').length > 0 ||
-    findRelativeExpiry(context.parsed.maskedText, context.today) !== undefined;
-  return hasOwnValidity || CONTEST.test(context.parsed.text)
-    ? []
-    : filterByRole(context, 'promotionEnd');
+  const { parsed, today } = context;
+  const mentions = filterByRole(context, 'promotionEnd');
+  const isCouponPeriod =
+    mentions.length > 0 &&
+    getSegments(parsed, 'expiry').length === 0 &&
+    !CONTEST.test(parsed.text) &&
+    !findRelativeExpiry(parsed.maskedText, today);
+  return isCouponPeriod ? mentions : [];
 }
 
 /** A future date on a line of its own is an expiry whose label was not recognized. */
@@ -128,22 +131,21 @@ const EXPIRY_RULES: ExpiryRule[] = [
 
 function listCandidates(
   { parsed, mentions, today }: ExpiryContext,
-  bestDates: CalendarDate[],
+  bestMentions: DateMention[],
 ): CalendarDate[] {
+  const candidates: CalendarDate[] = [];
+  bestMentions.forEach(({ dates }) => candidates.push(...dates));
   // The text may be days old, so a period counted from today is only a suggestion.
   const relativeExpiry =
-    bestDates.length === 0
-      ? findRelativeExpiry(parsed.maskedText, today)
-      : undefined;
-  const otherDates = mentions
+    candidates.length === 0 && findRelativeExpiry(parsed.maskedText, today);
+  if (relativeExpiry) {
+    candidates.push(relativeExpiry.date);
+  }
+  mentions
     .filter(({ role }) => !NON_EXPIRY_ROLES.includes(role))
-    .flatMap(({ dates }) => dates)
-    .filter(date => date >= today);
-  const candidates = [
-    ...bestDates,
-    ...(relativeExpiry ? [relativeExpiry.date] : []),
-    ...otherDates,
-  ];
+    .forEach(({ dates }) =>
+      candidates.push(...dates.filter(date => date >= today)),
+    );
   return [...new Set(candidates)].slice(0, MAX_CANDIDATE_COUNT);
 }
 
@@ -157,22 +159,24 @@ export function selectExpiry(
     const matches = findMentions(context);
     return matches.length > 0 ? { confidence, matches } : undefined;
   });
-  const bestDates = [
-    ...new Set(decision?.matches.flatMap(({ dates }) => dates)),
-  ];
-  const candidates = listCandidates(context, bestDates);
+  const matches = decision?.matches ?? [];
+  const date = matches.at(0)?.dates.at(0);
   if (
     !decision ||
-    bestDates.length !== 1 ||
-    decision.matches[0].dates.length === 0
+    !date ||
+    matches.some(({ dates }) => dates.some(other => other !== date))
   ) {
-    return { confidence: 0, isYearInferred: false, candidates };
+    return {
+      confidence: 0,
+      isYearInferred: false,
+      candidates: listCandidates(context, matches),
+    };
   }
-  const { start, end, isYearInferred } = decision.matches[0];
+  const { start, end, isYearInferred } = matches[0];
   return {
-    expiry: { text: bestDates[0], start, end },
+    expiry: { text: date, start, end },
     confidence: isYearInferred ? INFERRED_YEAR_CONFIDENCE : decision.confidence,
     isYearInferred,
-    candidates,
+    candidates: listCandidates(context, matches),
   };
 }

@@ -1,56 +1,75 @@
-// Capture group 1 of each pattern is the name. Each list is in order of precedence.
+/** Capture group 1 of each pattern is the name. Each list is in order of precedence. */
+interface NamePatterns {
+  senders: RegExp[];
+  phrases: RegExp[];
+  /** These also match ordinary words, so they apply last. */
+  weakPhrases: RegExp[];
+}
 
 // "Harbor & Pine" or "Bank of Leeds"
 const NAME = String.raw`[A-Z][\wÀ-ž'’+-]{0,20}(?:\.com|&[A-Z])?(?: (?:& |and |of |\+ )?[A-Z][\wÀ-ž'’+-]{0,20}){0,3}`;
 const BUSINESS_TYPE =
   'Bakery|Bar|Barbers|Bistro|Books|Boutique|Brewery|Caf[eé]|Cinemas?|Deli|Diner|Grill|Gym|Hotel|Inn|Kitchen|Market|Pharmacy|Pizzeria|Restaurant|Roasters|Salon|Spa|Studio';
 
-export const SENDER_PATTERNS = [
-  // "(광고)[맑은눈안경]"
-  /(?:^|\(광고\)|발신\]|\[광고\]) ?[[【]([^\]】\n]{1,30})(?=[\]】](?! ?\[오[전후]))/gm,
-  // "(광고) 싱싱청과" on a line of its own
-  /\(광고\) ?([가-힣A-Za-z\d&]{2,12}(?: [가-힣A-Za-z\d&]{1,10})?)$/gm,
-  // "Harbor & Pine: New linen"
-  new RegExp(String.raw`^(?:Free ?Msg:? )?(${NAME}\.?):\s(?=.{12})`, 'gm'),
-];
+export const KOREAN_NAME_PATTERNS: NamePatterns = {
+  senders: [
+    // "(광고)[맑은눈안경]"
+    /(?:^|\(광고\)|발신\]|\[광고\]) ?[[【]([^\]】\n]{1,30})(?=[\]】](?! ?\[오[전후]))/gm,
+    // "(광고) 싱싱청과" on a line of its own
+    /\(광고\) ?([가-힣A-Za-z\d&]{2,12}(?: [가-힣A-Za-z\d&]{1,10})?)$/gm,
+  ],
+  phrases: [
+    // "안녕하세요, 모모헤어입니다"
+    /(?:^(?!안녕)|안녕하세요[.,!~ ]{1,3}|님[.,! ]{1,2})([가-힣A-Za-z\d&]{2,12}(?: [가-힣]{1,8})?) ?입니다/gm,
+    // "느린오후 연남점에서"
+    /(?<![가-힣])([가-힣A-Za-z]{2,12} [가-힣]{2,8}점)(?:에서|[을를] |\s)/g,
+  ],
+  weakPhrases: [
+    // "(광고) 온담리빙 일 년에 한 번"
+    /\(광고\) ?([가-힣A-Za-z\d&]{2,12}(?: [가-힣]{1,8}점)?)/g,
+    // "결고운뷰티 앱 전용" or "카페 느린오후에서"
+    /^((?:[가-힣]{2,6}(?<![님은는이]|까지) )??[가-힣A-Za-z]{2,12})(?: (?:앱|온라인몰|공식몰|전 ?매장|매장에서)|에서 |[을를] (?:찾아|이용해|방문해))/gm,
+    // "- 데일리룩" at the end of a message
+    / - ?([가-힣]{2,10})(?: 드림| ?-)?$/g,
+  ],
+};
 
-export const PHRASE_PATTERNS = [
-  // "Redeem at Corner Cafe"
-  new RegExp(
-    String.raw`\b(?:[Rr]edeem(?:able|ed)?|[Vv]alid|[Uu]se|[Ss]pend)(?: it| only| this)? at (?:any |all |participating )*(${NAME})`,
-    'g',
-  ),
-  // "Serenity Day Spa" on a line of its own
-  new RegExp(String.raw`^(${NAME} (?:${BUSINESS_TYPE}))$`, 'gm'),
-  // "Bookhaven gift card" or "your next TiffinBox order"
-  new RegExp(
-    String.raw`\b(${NAME}) (?:(?:e-?)?[Gg]ift ?(?:[Cc]ard|[Vv]oucher|[Cc]ertificate)|(?:travel )?voucher|coupon|order\b|purchase|app\b|stores?\b|account|reward)`,
-    'g',
-  ),
-  // "© 2027 Crumb & Kettle" or "The Inkwell Team"
-  new RegExp(
-    String.raw`(?:© ?(?:20\d\d )?|\b[Tt]he (?=.{2,40} [Tt]eam\b))(${NAME})`,
-    'g',
-  ),
-  // "A thank-you from Juniper Home"
-  new RegExp(
-    String.raw`\b(?:at|from|[Ww]elcome to|joining|choosing|visiting|(?:shopping|dining) with) (${NAME})`,
-    'g',
-  ),
-  // "Love, Gorman"
-  new RegExp(String.raw`\b(?:Love|Regards|Cheers|Sincerely),\s(${NAME})`, 'g'),
-  // "안녕하세요, 모모헤어입니다"
-  /(?:^(?!안녕)|안녕하세요[.,!~ ]{1,3}|님[.,! ]{1,2})([가-힣A-Za-z\d&]{2,12}(?: [가-힣]{1,8})?) ?입니다/gm,
-  // "느린오후 연남점에서"
-  /(?<![가-힣])([가-힣A-Za-z]{2,12} [가-힣]{2,8}점)(?:에서|[을를] |\s)/g,
-];
-
-/** These also match ordinary words, so they apply last. */
-export const WEAK_PATTERNS = [
-  // "(광고) 온담리빙 일 년에 한 번"
-  /\(광고\) ?([가-힣A-Za-z\d&]{2,12}(?: [가-힣]{1,8}점)?)/g,
-  // "결고운뷰티 앱 전용" or "카페 느린오후에서"
-  /^((?:[가-힣]{2,6}(?<![님은는이]|까지) )??[가-힣A-Za-z]{2,12})(?: (?:앱|온라인몰|공식몰|전 ?매장|매장에서)|에서 |[을를] (?:찾아|이용해|방문해))/gm,
-  // "- 데일리룩" at the end of a message
-  / - ?([가-힣]{2,10})(?: 드림| ?-)?$/g,
-];
+export const ENGLISH_NAME_PATTERNS: NamePatterns = {
+  senders: [
+    // "Harbor & Pine: New linen"
+    new RegExp(String.raw`^(?:Free ?Msg:? )?(${NAME}\.?):\s(?=.{12})`, 'gm'),
+    // "[Harbor & Pine]"
+    new RegExp(String.raw`^\[(${NAME})\]`, 'gm'),
+  ],
+  phrases: [
+    // "Redeem at Corner Cafe"
+    new RegExp(
+      String.raw`\b(?:[Rr]edeem(?:able|ed)?|[Vv]alid|[Uu]se|[Ss]pend)(?: it| only| this)? at (?:any |all |participating )*(${NAME})`,
+      'g',
+    ),
+    // "Serenity Day Spa" on a line of its own
+    new RegExp(String.raw`^(${NAME} (?:${BUSINESS_TYPE}))$`, 'gm'),
+    // "Bookhaven gift card" or "your next TiffinBox order"
+    new RegExp(
+      String.raw`\b(${NAME}) (?:(?:e-?)?[Gg]ift ?(?:[Cc]ard|[Vv]oucher|[Cc]ertificate)|(?:travel )?voucher|coupon|order\b|purchase|app\b|stores?\b|account|reward)`,
+      'g',
+    ),
+    // "© 2027 Crumb & Kettle" or "The Inkwell Team"
+    new RegExp(
+      String.raw`(?:© ?(?:20\d\d )?|\b[Tt]he (?=.{2,40} [Tt]eam\b))(${NAME})`,
+      'g',
+    ),
+    // "A thank-you from Juniper Home"
+    new RegExp(
+      String.raw`\b(?:at|from|[Ww]elcome to|joining|choosing|visiting|(?:shopping|dining) with) (${NAME})`,
+      'g',
+    ),
+  ],
+  weakPhrases: [
+    // "Love, Gorman"
+    new RegExp(
+      String.raw`\b(?:Love|Regards|Cheers|Sincerely),\s(${NAME})`,
+      'g',
+    ),
+  ],
+};

@@ -1,6 +1,7 @@
 import type { TextRange } from '../../../types/extraction.types';
 import { LABELS, QUALIFIED_LABELS, type LabelKind } from '../data/labels';
 import { createMisreadIndex, findMisreadWord } from './misreadIndex';
+import { selectAll } from './patterns';
 import {
   createPhraseIndex,
   findPhrases,
@@ -36,12 +37,13 @@ const LINE_PREFIX = /^(?:\d{1,2}[.)]|[oㅇ] )?[^0-9A-Za-z가-힣]*$/;
 // " / " between two fields of one line
 const FIELD_BOUNDARY = /(?:[^A-Za-z ] ?|[Yy]our )$/;
 // "유호기간" in "유호기간 : 2027.03.05"
-const FIRST_WORD = /^([^0-9A-Za-z가-힣]{0,3})([^\s:]{3,6})(?:\s?:\s?|\s|$)/;
+const FIRST_WORD =
+  /^([^0-9A-Za-z가-힣]{0,3})(?=.?[가-힣])([^\s:]{3,6})(?:\s?:\s?|\s|$)/;
 // "기프트카드" is a word of its own, although one jamo from "기프트코드"
 const LOOKALIKE_WORD = /(?:카드|상품평|시간)$/;
 // "투숙 기간: " or "□ 제공 상품" on a line of its own
 const KOREAN_HEADING =
-  /^([^0-9A-Za-z가-힣]{0,4})([가-힣][가-힣 ]{2,11}?)(?:[\]】]? ?: ?|(?<=^[□■▶▷●○◆◇◈•[【].{1,14})[\]】]?$)/;
+  /^(?=.{3,18}:|[□■▶▷●○◆◇◈•[【])([^0-9A-Za-z가-힣]{0,4})([가-힣][가-힣 ]{2,11}?)[\]】]?(?: ?: ?|$)/;
 // "< 쿠폰" names the screen; the next line is not its value
 const SCREEN_HEADING =
   /^(?:[<〈‹←(]\s?)?(?:쿠폰|선물|혜택|메뉴|coupon|voucher|(?:your )?(?:offer|reward|gift)|deal|shop|store|order|account)(?:\t\W)?$/i;
@@ -63,75 +65,77 @@ const MISREAD_LABEL_INDEX = createMisreadIndex(
 
 function parseLabel(
   line: string,
-  { start, end, value }: PhraseMatch<LabelDefinition>,
-): Label[] {
+  { start, end, value: { kind, isDistinct } }: PhraseMatch<LabelDefinition>,
+): Label | undefined {
   const before = getTextBefore(line, start, CONTEXT_LENGTH);
   const after = line.slice(end, end + CONTEXT_LENGTH);
   const isLineStart = LINE_PREFIX.test(before);
   const isCellStart = isLineStart || before.endsWith('\t');
-  const createLabel = (suffix: string, isHeading: boolean) => [
-    { kind: value.kind, start, end: end + suffix.length, isHeading },
-  ];
 
   const colon = COLON_SUFFIX.exec(after);
-  if (
-    colon &&
-    (value.isDistinct || isLineStart || FIELD_BOUNDARY.test(before))
-  ) {
-    return createLabel(colon[0], true);
+  if (colon && (isDistinct || isLineStart || FIELD_BOUNDARY.test(before))) {
+    return { kind, start, end: end + colon[0].length, isHeading: true };
   }
-  const columnGap = COLUMN_SUFFIX.exec(after);
-  if (columnGap && (value.isDistinct || isCellStart)) {
-    return createLabel(columnGap[0], isCellStart);
-  }
-  if (!value.isDistinct) {
-    return [];
-  }
-  const wordEnd = WORD_SUFFIX.exec(after);
-  if (wordEnd) {
-    return createLabel(wordEnd[0], isCellStart);
+  const separator =
+    COLUMN_SUFFIX.exec(after) ?? (isDistinct ? WORD_SUFFIX.exec(after) : null);
+  if (separator && (isDistinct || isCellStart)) {
+    return {
+      kind,
+      start,
+      end: end + separator[0].length,
+      isHeading: isCellStart,
+    };
   }
   // Recognition drops spaces, as in "교환처스타벅스".
-  return isLineStart && !PARTICLE.test(after) ? createLabel('', true) : [];
+  return isDistinct && isLineStart && !PARTICLE.test(after)
+    ? { kind, start, end, isHeading: true }
+    : undefined;
 }
 
-function findMisreadLabel(line: string): Label[] {
+/** Group 1 of `match` is the bullet before the label. */
+function createHeadingLabel(
+  match: RegExpExecArray,
+  kind?: LabelKind,
+): Label | undefined {
+  return (
+    kind && {
+      kind,
+      start: match[1].length,
+      end: match[0].length,
+      isHeading: true,
+    }
+  );
+}
+
+function findMisreadLabel(line: string): Label | undefined {
   const match = FIRST_WORD.exec(line);
-  const definition = match && findMisreadWord(MISREAD_LABEL_INDEX, match[2]);
-  return definition && !LOOKALIKE_WORD.test(match[2])
-    ? [
-        {
-          kind: definition.kind,
-          start: match[1].length,
-          end: match[0].length,
-          isHeading: true,
-        },
-      ]
-    : [];
+  return match && !LOOKALIKE_WORD.test(match[2])
+    ? createHeadingLabel(
+        match,
+        findMisreadWord(MISREAD_LABEL_INDEX, match[2])?.kind,
+      )
+    : undefined;
 }
 
-function findQualifiedLabel(line: string): Label[] {
+function findQualifiedLabel(line: string): Label | undefined {
   const match = KOREAN_HEADING.exec(line);
-  const kind =
-    match && QUALIFIED_LABELS.find(([pattern]) => pattern.test(match[2]))?.[1];
-  return kind
-    ? [{ kind, start: match[1].length, end: match[0].length, isHeading: true }]
-    : [];
+  return match
+    ? createHeadingLabel(
+        match,
+        QUALIFIED_LABELS.find(([pattern]) => pattern.test(match[2]))?.[1],
+      )
+    : undefined;
 }
 
 /** Returns the labels of one line in order, with offsets in `line`. */
-export function findLabels(line: string): Label[] {
-  if (SCREEN_HEADING.test(line)) {
-    return [];
-  }
-  const labels = findPhrases(LABEL_INDEX, line).flatMap(match =>
+export function findLabels(line: string, isKorean: boolean): Label[] {
+  const labels = selectAll(findPhrases(LABEL_INDEX, line), match =>
     parseLabel(line, match),
   );
-  const startsWithLabel =
-    labels.length > 0 && LINE_PREFIX.test(line.slice(0, labels[0].start));
-  return removeOverlaps(
-    startsWithLabel
-      ? labels
-      : [...findMisreadLabel(line), ...findQualifiedLabel(line), ...labels],
-  );
+  if (labels.length > 0 && LINE_PREFIX.test(line.slice(0, labels[0].start))) {
+    return SCREEN_HEADING.test(line) ? [] : removeOverlaps(labels);
+  }
+  const unlistedLabel =
+    isKorean && (findMisreadLabel(line) ?? findQualifiedLabel(line));
+  return removeOverlaps(unlistedLabel ? [unlistedLabel, ...labels] : labels);
 }

@@ -1,20 +1,14 @@
-import { selectFirst } from './patterns';
-import { getScript } from './phraseIndex';
+import { isHangulCode } from './phraseIndex';
 
-/** Maps a Korean word with one syllable masked to the words that fit it. */
-type MisreadIndex<Value> = Map<string, { syllable: string; value: Value }[]>;
+/** Lists Korean words under their first and last syllable; one misreading leaves either intact. */
+type MisreadIndex<Value> = Map<number, { word: string; value: Value }[]>;
 
 const MIN_WORD_LENGTH = 3;
-const MAX_WORD_LENGTH = 8;
 const FIRST_SYLLABLE_CODE = 0xac00;
 const VOWEL_COUNT = 21;
 const FINAL_CONSONANT_COUNT = 28;
 // "유효기간"
 const HANGUL_WORD = /^[가-힣]+$/;
-
-function maskCharacter(word: string, index: number): string {
-  return `${word.slice(0, index)}*${word.slice(index + 1)}`;
-}
 
 function getJamoIndexes(syllable: string): number[] {
   const offset = syllable.charCodeAt(0) - FIRST_SYLLABLE_CODE;
@@ -27,7 +21,7 @@ function getJamoIndexes(syllable: string): number[] {
 
 /** Recognition turns a syllable into a symbol, or changes one of its three jamo. */
 function isMisreading(character: string, syllable: string): boolean {
-  if (getScript(character) !== 'hangul') {
+  if (!isHangulCode(character.charCodeAt(0))) {
     return true;
   }
   const expected = getJamoIndexes(syllable);
@@ -37,20 +31,36 @@ function isMisreading(character: string, syllable: string): boolean {
   );
 }
 
+function hasOneMisreading(text: string, word: string): boolean {
+  if (text.length !== word.length || text === word) {
+    return false;
+  }
+  let index = 0;
+  while (text[index] === word[index]) {
+    index++;
+  }
+  return (
+    text.endsWith(word.slice(index + 1)) &&
+    isMisreading(text[index], word[index])
+  );
+}
+
 export function createMisreadIndex<Value>(
   entries: [phrase: string, value: Value][],
 ): MisreadIndex<Value> {
   const misreadIndex: MisreadIndex<Value> = new Map();
   for (const [phrase, value] of entries) {
     const word = phrase.replaceAll(' ', '');
-    if (HANGUL_WORD.test(word)) {
-      [...word].forEach((syllable, index) => {
-        const key = maskCharacter(word, index);
+    if (word.length >= MIN_WORD_LENGTH && HANGUL_WORD.test(word)) {
+      for (const key of [
+        word.charCodeAt(0),
+        word.charCodeAt(word.length - 1),
+      ]) {
         misreadIndex.set(key, [
           ...(misreadIndex.get(key) ?? []),
-          { syllable, value },
+          { word, value },
         ]);
-      });
+      }
     }
   }
   return misreadIndex;
@@ -61,13 +71,12 @@ export function findMisreadWord<Value>(
   misreadIndex: MisreadIndex<Value>,
   text: string,
 ): Value | undefined {
-  const word = text.replaceAll(' ', '');
-  if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) {
-    return undefined;
-  }
-  return selectFirst([...Array(word.length).keys()], index =>
+  const entry =
     misreadIndex
-      .get(maskCharacter(word, index))
-      ?.find(({ syllable }) => isMisreading(word[index], syllable)),
-  )?.value;
+      .get(text.charCodeAt(0))
+      ?.find(({ word }) => hasOneMisreading(text, word)) ??
+    misreadIndex
+      .get(text.charCodeAt(text.length - 1))
+      ?.find(({ word }) => hasOneMisreading(text, word));
+  return entry?.value;
 }

@@ -1,29 +1,44 @@
+const CHARACTER_REPLACEMENTS: [RegExp, string][] = [
+  // Line breaks
+  [/\r\n?|[\v\f\u0085\u2028\u2029]/, '\n'],
+  // Zero-width spaces, direction marks and the byte order mark
+  [/[\0\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\u034f|\ufe0f/, ''],
+  // No-break, fixed-width and filler spaces
+  [/[\u00a0\u2000-\u200a\u202f\u205f\u2800\u3000\u3164]/, ' '],
+  // The no-break hyphen and the minus sign
+  [/[\u2010-\u2012\u2212]/, '-'],
+  // "〜"
+  [/[\u02dc\u223c\u301c]/, '~'],
+];
+// "\r\n" or "▶": anything but printable ASCII, a tab, a line feed or a Hangul syllable
+const SPECIAL_CHARACTER = /[^\t\n -~가-힣](?:(?<=\r)\n|[\udc00-\udfff])?/g;
 // "ＡＢ１２" and the mathematical bold letters of advertisements. NFKC applies to
 // these only, because it also rewrites "ㅋㅋ", "①" and "™", which the user reads.
-const STYLED_CHARACTERS = /[\uff01-\uff5e\uffe0-\uffe6]|\ud835[\udc00-\udfff]/g;
-// "\r\n"
-const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-// A zero-width space, a direction mark or a byte order mark
-const INVISIBLE_CHARACTER =
-  /[\0\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\u034f|\ufe0f/g;
-// A no-break space
-const SPACE_VARIANT = /[\u00a0\u2000-\u200a\u202f\u205f\u2800\u3000\u3164]/g;
-// A no-break hyphen
-const HYPHEN_VARIANT = /[\u2010-\u2012\u2212]/g;
-// "〜"
-const TILDE_VARIANT = /[\u02dc\u223c\u301c]/g;
+const STYLED_CHARACTER = /[\uff01-\uff5e\uffe0-\uffe6\ud835]/;
 // The gap in "교환처      설빙"
 const WHITESPACE_RUN = /[ \t\n]{2,}/g;
 // "1.25ㄴ", which is how Korean text recognition reads "1.25L"
-const MISREAD_LITER = /(?<=\d)ㄴ(?!ㄴ)/g;
+const MISREAD_LITER = /(\d)ㄴ(?!ㄴ)/g;
 // "뿌 링 클 + 콜 라": a line in which no two syllables touch
 const SPACED_LINE = /^(?!.*[가-힣]{2}).*[가-힣] [가-힣].*$/gm;
+// "스 타 벅 스" inside a line
+const SPACED_WORD = /(?<![가-힣\d])(?:[가-힣] ){3,60}[가-힣](?![가-힣])/g;
+// "콜 라": two syllables that each stand alone
+const SPACED_PAIR = /[가-힣] [가-힣](?![가-힣])(?<![가-힣]...)/;
 // The space in "콜 라"
 const SYLLABLE_GAP = /(?<=[가-힣]) (?=[가-힣])/g;
-// "스 타 벅 스"
-const SPACED_SYLLABLES = /(?<![가-힣\d])(?:[가-힣] ){3,60}[가-힣](?![가-힣])/g;
 
 const MIN_COLUMN_GAP_LENGTH = 3;
+
+function normalizeCharacter(character: string): string {
+  if (STYLED_CHARACTER.test(character)) {
+    return character.normalize('NFKC');
+  }
+  return (
+    CHARACTER_REPLACEMENTS.find(([pattern]) => pattern.test(character))?.[1] ??
+    character
+  );
+}
 
 function joinSyllables(text: string): string {
   return text.replace(SYLLABLE_GAP, '');
@@ -44,17 +59,15 @@ function collapseWhitespace(whitespace: string): string {
  * or two line feeds. The patterns of every rule rely on that.
  */
 export function normalizeText(text: string): string {
-  return text
-    .replace(INVISIBLE_CHARACTER, '')
-    .replace(STYLED_CHARACTERS, character => character.normalize('NFKC'))
+  const normalizedText = text
     .normalize('NFC')
-    .replace(LINE_BREAK, '\n')
-    .replace(SPACE_VARIANT, ' ')
-    .replace(HYPHEN_VARIANT, '-')
-    .replace(TILDE_VARIANT, '~')
+    .replace(SPECIAL_CHARACTER, normalizeCharacter)
     .replace(WHITESPACE_RUN, collapseWhitespace)
-    .replace(MISREAD_LITER, 'L')
-    .replace(SPACED_LINE, joinSyllables)
-    .replace(SPACED_SYLLABLES, joinSyllables)
+    .replace(MISREAD_LITER, '$1L')
     .trim();
+  return SPACED_PAIR.test(normalizedText)
+    ? normalizedText
+        .replace(SPACED_LINE, joinSyllables)
+        .replace(SPACED_WORD, joinSyllables)
+    : normalizedText;
 }

@@ -1,6 +1,7 @@
 import type { LabelKind } from '../data/labels';
 import { findChains } from './findChains';
 import { normalizeText } from './normalizeText';
+import { repairDigits } from './repairDigits';
 import { createSpan, type Span } from './spans';
 import {
   splitLines,
@@ -14,6 +15,8 @@ export interface ParsedText {
   text: string;
   /** `text` with URLs and e-mail addresses masked. */
   maskedText: string;
+  /** `maskedText` with misread digits repaired. */
+  repairedText: string;
   isKorean: boolean;
   lines: Line[];
   segments: Segment[];
@@ -33,10 +36,11 @@ export function parseText(rawText: string): ParsedText {
     MASK_CHARACTER.repeat(address.length),
   );
   const isKorean = HANGUL_WORD.test(text);
-  const lines = splitLines(createSpan(maskedText));
+  const lines = splitLines(createSpan(maskedText), isKorean);
   return {
     text,
     maskedText,
+    repairedText: repairDigits(maskedText),
     isKorean,
     lines,
     segments: splitSegments(lines),

@@ -29,3 +29,11 @@ export function selectFirst<Item, Result>(
   }
   return undefined;
 }
+
+/** Returns the defined results of `select`. */
+export function selectAll<Item, Result>(
+  items: readonly Item[],
+  select: (item: Item) => Result | undefined,
+): Result[] {
+  return items.map(select).filter(result => result !== undefined);
+}

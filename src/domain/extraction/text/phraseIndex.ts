@@ -1,54 +1,61 @@
 import type { TextRange } from '../../../types/extraction.types';
 
-/** A trie whose keys ignore case, spaces and the punctuation inside names. */
-export interface PhraseIndex<Value> {
-  children: Map<string, PhraseIndex<Value>>;
-  value?: Value;
+/** A trie of character codes that ignores case, spaces and the punctuation inside names. */
+interface PhraseIndex<Value> {
+  children: Map<number, PhraseIndex<Value>>;
+  value: Value | undefined;
 }
 
 export interface PhraseMatch<Value> extends TextRange {
   value: Value;
 }
 
-const IGNORED_CHARACTERS = " .-'’";
+const IGNORED_KEY = 0;
 const MAX_IGNORED_RUN_LENGTH = 2;
+const CURLY_APOSTROPHE_CODE = 0x2019;
 /** Characters that text recognition confuses, as in "EXP1RES", share a key. */
-const CONFUSABLE_KEYS = new Map([
-  ['1', 'i'],
-  ['l', 'i'],
-  ['0', 'o'],
-  ['5', 's'],
-]);
+const CONFUSABLES: Record<string, string> = { 1: 'i', l: 'i', 0: 'o', 5: 's' };
 
-function getKey(character: string): string {
-  if (character > 'ž') {
-    return character;
+const LATIN_1_KEYS = Array.from({ length: 256 }, (_value, code) => {
+  const character = String.fromCharCode(code).toLowerCase();
+  return " .-'".includes(character)
+    ? IGNORED_KEY
+    : (CONFUSABLES[character] ?? character).charCodeAt(0);
+});
+
+function getKey(code: number): number {
+  if (code < LATIN_1_KEYS.length) {
+    return LATIN_1_KEYS[code];
   }
-  const lowerCase = character.toLowerCase();
-  return CONFUSABLE_KEYS.get(lowerCase) ?? lowerCase;
+  return code === CURLY_APOSTROPHE_CODE ? IGNORED_KEY : code;
 }
 
-export function getScript(character = ' '): 'hangul' | 'latin' | undefined {
-  const code = character.charCodeAt(0);
-  if (code >= 0xac00 && code <= 0xd7a3) {
-    return 'hangul';
-  }
-  const isDigit = code >= 0x30 && code <= 0x39;
-  const isLetter =
-    (code >= 0x41 && code <= 0x5a) || (code >= 0x61 && code <= 0x7a);
-  return isDigit || isLetter ? 'latin' : undefined;
+export function isHangulCode(code: number): boolean {
+  return code >= 0xac00 && code <= 0xd7a3;
+}
+
+function isAlphanumericCode(code: number): boolean {
+  return (
+    (code >= 0x30 && code <= 0x39) ||
+    (code >= 0x41 && code <= 0x5a) ||
+    (code >= 0x61 && code <= 0x7a)
+  );
+}
+
+function createNode<Value>(): PhraseIndex<Value> {
+  return { children: new Map(), value: undefined };
 }
 
 export function createPhraseIndex<Value>(
   entries: [phrase: string, value: Value][],
 ): PhraseIndex<Value> {
-  const root: PhraseIndex<Value> = { children: new Map() };
+  const root = createNode<Value>();
   for (const [phrase, value] of entries) {
     let node = root;
     for (const character of phrase) {
-      if (!IGNORED_CHARACTERS.includes(character)) {
-        const key = getKey(character);
-        const child = node.children.get(key) ?? { children: new Map() };
+      const key = getKey(character.charCodeAt(0));
+      if (key !== IGNORED_KEY) {
+        const child = node.children.get(key) ?? createNode();
         node.children.set(key, child);
         node = child;
       }
@@ -56,6 +63,15 @@ export function createPhraseIndex<Value>(
     node.value = value;
   }
   return root;
+}
+
+/** A Korean phrase may end inside a word, because particles attach to it. */
+function isInsideLatinWord(text: string, offset: number): boolean {
+  return (
+    offset < text.length &&
+    isAlphanumericCode(text.charCodeAt(offset - 1)) &&
+    isAlphanumericCode(text.charCodeAt(offset))
+  );
 }
 
 function findLongestPhrase<Value>(
@@ -66,24 +82,17 @@ function findLongestPhrase<Value>(
   let match: PhraseMatch<Value> | undefined;
   let node: PhraseIndex<Value> | undefined = root;
   let ignoredCount = 0;
-  for (
-    let index = start;
-    node && index < text.length && ignoredCount <= MAX_IGNORED_RUN_LENGTH;
-    index++
-  ) {
-    if (IGNORED_CHARACTERS.includes(text[index])) {
+  let end = start;
+  while (node && end < text.length && ignoredCount <= MAX_IGNORED_RUN_LENGTH) {
+    const key = getKey(text.charCodeAt(end++));
+    if (key === IGNORED_KEY) {
       ignoredCount++;
       continue;
     }
     ignoredCount = 0;
-    node = node.children.get(getKey(text[index]));
-    // A Korean phrase may end inside a word, because particles attach to it.
-    if (
-      node?.value !== undefined &&
-      (getScript(text[index]) !== 'latin' ||
-        getScript(text[index + 1]) !== 'latin')
-    ) {
-      match = { start, end: index + 1, value: node.value };
+    node = node.children.get(key);
+    if (node?.value !== undefined && !isInsideLatinWord(text, end)) {
+      match = { start, end, value: node.value };
     }
   }
   return match;
@@ -95,16 +104,17 @@ export function findPhrases<Value>(
   text: string,
 ): PhraseMatch<Value>[] {
   const matches: PhraseMatch<Value>[] = [];
-  let previousScript: ReturnType<typeof getScript>;
+  let previousCode = 0;
   for (let index = 0; index < text.length; index++) {
-    const script = getScript(text[index]);
-    if (script && script !== previousScript) {
-      const match = findLongestPhrase(root, text, index);
-      if (match) {
-        matches.push(match);
-      }
+    const code = text.charCodeAt(index);
+    const isWordStart = isHangulCode(code)
+      ? !isHangulCode(previousCode)
+      : isAlphanumericCode(code) && !isAlphanumericCode(previousCode);
+    const match = isWordStart && findLongestPhrase(root, text, index);
+    if (match) {
+      matches.push(match);
     }
-    previousScript = script;
+    previousCode = code;
   }
   return matches;
 }

@@ -1,15 +1,11 @@
-// "2O27" or "l0"
-const DIGIT_LIKE_WORD = /\b[\dOoIl]{2,24}\b/g;
-// "7"
-const DIGIT = /\d/;
+// "2O27" or "l0": digits mixed with their lookalikes
+const MISREAD_NUMBER = /\b(?:\d{1,24}[OoIl]|[OoIl]{1,3}\d)[\dOoIl]{0,24}\b/g;
 // "O"
 const LETTER = /\D/g;
 
 /** Replaces letters that recognition returns for 0 and 1. Offsets do not change. */
 export function repairDigits(text: string): string {
-  return text.replace(DIGIT_LIKE_WORD, word =>
-    DIGIT.test(word)
-      ? word.replace(LETTER, letter => ('Oo'.includes(letter) ? '0' : '1'))
-      : word,
+  return text.replace(MISREAD_NUMBER, word =>
+    word.replace(LETTER, letter => ('Oo'.includes(letter) ? '0' : '1')),
   );
 }

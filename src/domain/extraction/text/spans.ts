@@ -19,6 +19,10 @@ export function sliceSpan(span: Span, from: number, to?: number): Span {
   return createSpan(span.text.slice(from, to), span.start + from);
 }
 
+export function isBlank(span: Span): boolean {
+  return !VALUE_END.test(span.text);
+}
+
 /** Removes whitespace, bullets, emoji and punctuation from both ends. */
 export function trimSpan(span: Span): Span {
   const from = span.text.search(VALUE_START);
@@ -54,14 +58,16 @@ export function removePrefix(span: Span, pattern: RegExp): Span {
 }
 
 /** Omits empty parts. */
-export function splitSpan(span: Span, separator: string): Span[] {
+export function splitSpan(span: Span, separator: '\n' | '\t'): Span[] {
   const parts: Span[] = [];
-  let start = span.start;
-  for (const text of span.text.split(separator)) {
-    if (text !== '') {
-      parts.push(createSpan(text, start));
+  let from = 0;
+  while (from < span.text.length) {
+    const index = span.text.indexOf(separator, from);
+    const to = index < 0 ? span.text.length : index;
+    if (to > from) {
+      parts.push(sliceSpan(span, from, to));
     }
-    start += text.length + separator.length;
+    from = to + 1;
   }
   return parts;
 }
@@ -99,6 +105,13 @@ export function findRangeAt<Range extends TextRange>(
 export function removeOverlaps<Range extends TextRange>(
   ranges: Range[],
 ): Range[] {
+  if (
+    ranges.every(
+      (range, index) => index === 0 || range.start >= ranges[index - 1].end,
+    )
+  ) {
+    return ranges;
+  }
   const disjointRanges: Range[] = [];
   for (const range of [...ranges].sort(
     (a, b) => a.start - b.start || b.end - a.end,

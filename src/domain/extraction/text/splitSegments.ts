@@ -1,10 +1,10 @@
 import type { LabelKind } from '../data/labels';
 import { findLabels, type Label } from './findLabels';
 import {
+  isBlank,
   removeOverlaps,
   sliceSpan,
   splitSpan,
-  trimSpan,
   type Span,
 } from './spans';
 
@@ -32,12 +32,12 @@ const DATE_KINDS: LabelKind[] = [
 const DATE_CELL =
   /\b20\d\d ?(?:[년./,]|-\d\d?-)|[a-z,] 20\d\d\b|\b\d\d?[./]\d\d?[./]\d\d/i;
 
-export function splitLines(text: Span): Line[] {
+export function splitLines(text: Span, isKorean: boolean): Line[] {
   return splitSpan(text, '\n').map(line => ({
     text: line.text,
     start: line.start,
     end: line.end,
-    labels: findLabels(line.text),
+    labels: findLabels(line.text, isKorean),
   }));
 }
 
@@ -51,10 +51,6 @@ function createSegment(
 
 function getUnlabelledText(line: Line): Span {
   return sliceSpan(line, 0, line.labels[0]?.start);
-}
-
-function isBlank(span: Span): boolean {
-  return trimSpan(span).text === '';
 }
 
 /** Pairs a row or column of labels with the cells of the lines that follow. */

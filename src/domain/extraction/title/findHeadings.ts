@@ -11,6 +11,7 @@ import {
 import { findMisreadChain, HANGUL } from '../text/findChains';
 import type { ParsedText } from '../text/parseText';
 import { findRangeAt, splitSpan, trimSpan, type Span } from '../text/spans';
+import type { Line } from '../text/splitSegments';
 
 /** An unlabelled line that can be a brand or a product name. */
 export interface Heading extends Span {
@@ -46,7 +47,7 @@ function findBrand(
     return chain;
   }
   const isPlace =
-    labelledPlace &&
+    labelledPlace?.text[0] === cell.text[0] &&
     toComparable(labelledPlace.text).startsWith(toComparable(cell.text));
   return isPlace || (chain && cell.text.endsWith('점'))
     ? cell
@@ -68,41 +69,53 @@ export function isProductText(text: string): boolean {
   );
 }
 
+function isHeadingText({ isKorean }: ParsedText, text: string): boolean {
+  // Latin text on a Korean coupon is mostly a logo or packaging.
+  const isLogo =
+    isKorean &&
+    !HANGUL.test(text) &&
+    !DISCOUNT.test(text) &&
+    !PRODUCT.test(text);
+  return !isLogo && isProductText(text);
+}
+
+function getUnlabelledCells(
+  { segments }: ParsedText,
+  line: Line,
+  code?: TextRange,
+): Span[] {
+  const segment = findRangeAt(segments, line.start);
+  if (
+    line.labels.some(label => label.isHeading) ||
+    (segment && segment.kind !== 'title')
+  ) {
+    return [];
+  }
+  return splitSpan(line, '\t')
+    .slice(0, MAX_COLUMN_COUNT)
+    .filter(
+      cell =>
+        !QUOTE_OR_NOTE.test(cell.text) &&
+        !(code && findRangeAt([cell], code.start)),
+    )
+    .map(trimSpan);
+}
+
 export function findHeadings(
   parsed: ParsedText,
   labelledPlace?: Span,
   code?: TextRange,
 ): Heading[] {
-  return parsed.lines.slice(0, MAX_LINE_COUNT).flatMap((line, lineIndex) => {
-    const segment = findRangeAt(parsed.segments, line.start);
-    if (
-      line.labels.some(label => label.isHeading) ||
-      (segment && segment.kind !== 'title')
-    ) {
-      return [];
+  const headings: Heading[] = [];
+  parsed.lines.slice(0, MAX_LINE_COUNT).forEach((line, lineIndex) => {
+    for (const cell of getUnlabelledCells(parsed, line, code)) {
+      const { text, start, end } = cell;
+      const brand =
+        text.length > 1 ? findBrand(parsed, cell, labelledPlace) : undefined;
+      if (brand || isHeadingText(parsed, text)) {
+        headings.push({ text, start, end, lineIndex, brand });
+      }
     }
-    return splitSpan(line, '\t')
-      .slice(0, MAX_COLUMN_COUNT)
-      .filter(
-        cell =>
-          !QUOTE_OR_NOTE.test(cell.text) &&
-          !(code && findRangeAt([cell], code.start)),
-      )
-      .map(trimSpan)
-      .filter(cell => cell.text.length > 1)
-      .map(cell => ({
-        ...cell,
-        lineIndex,
-        brand: findBrand(parsed, cell, labelledPlace),
-      }))
-      .filter(
-        ({ brand, text }) =>
-          brand ||
-          (isProductText(text) &&
-            (!parsed.isKorean ||
-              HANGUL.test(text) ||
-              DISCOUNT.test(text) ||
-              PRODUCT.test(text))),
-      );
   });
+  return headings;
 }

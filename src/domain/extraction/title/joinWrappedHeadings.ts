@@ -1,6 +1,6 @@
 import { MESSAGE_MARKER } from '../data/vocabulary';
 import type { ParsedText } from '../text/parseText';
-import { createSpan, trimSpan } from '../text/spans';
+import { trimSpan } from '../text/spans';
 import type { Heading } from './findHeadings';
 
 /** A line that matches `line` continues on a next line that matches `next`. */
@@ -72,8 +72,9 @@ export function joinWrappedHeadings(
   headings: Heading[],
 ): Heading[] {
   const isMessage = MESSAGE_MARKER.test(parsed.text);
-  const isProductLine = (index: number) =>
-    headings.some(({ lineIndex, brand }) => lineIndex === index && !brand);
+  const productLineIndexes = headings
+    .filter(({ brand }) => !brand)
+    .map(({ lineIndex }) => lineIndex);
   const joinedHeadings: Heading[] = [];
   for (const heading of headings) {
     if (heading.start < (joinedHeadings.at(-1)?.end ?? 0)) {
@@ -83,13 +84,19 @@ export function joinWrappedHeadings(
     while (
       !heading.brand &&
       lineIndex + 1 < heading.lineIndex + MAX_LINES_PER_HEADING &&
-      isWrapped(parsed, lineIndex, !isMessage && isProductLine(lineIndex + 1))
+      isWrapped(
+        parsed,
+        lineIndex,
+        !isMessage && productLineIndexes.includes(lineIndex + 1),
+      )
     ) {
       lineIndex++;
       end = trimSpan(parsed.lines[lineIndex]).end;
     }
     joinedHeadings.push({
-      ...createSpan(parsed.text.slice(heading.start, end), heading.start),
+      text: parsed.text.slice(heading.start, end),
+      start: heading.start,
+      end,
       lineIndex,
       brand: heading.brand,
     });

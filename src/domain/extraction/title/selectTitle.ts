@@ -1,3 +1,4 @@
+import { MAX_FIELD_LENGTHS } from '../../benefits/detailsSchema';
 import {
   DISCOUNT,
   GENERIC_NAME,
@@ -10,6 +11,7 @@ import { joinPatterns, selectFirst } from '../text/patterns';
 import {
   createSpan,
   removePrefix,
+  sliceSpan,
   trimSpan,
   truncateSpan,
   type Span,
@@ -17,12 +19,6 @@ import {
 import type { Segment } from '../text/splitSegments';
 import { isProductText } from './findHeadings';
 import { findOfferPhrase } from './findOfferPhrase';
-
-interface OtherFields {
-  productLine?: Span;
-  place?: Span;
-  code?: Span;
-}
 
 const CONTEXT_LENGTH = 48;
 // A column gap or " / " after a labelled value
@@ -43,6 +39,19 @@ const TRAILING_CLAUSE =
   / (?:with|use|using) (?:promo )?code\b|(?<=쿠폰|권)이? (?:도착|발급|지급)$/i;
 // "부드\n러운": Korean text wraps inside words
 const MID_WORD_BREAK = /(?<=[가-힣])\n(?=[가-힣])/g;
+// "\n"
+const LINE_OR_COLUMN_BREAK = /[\n\t]/g;
+
+function formatTitle(title: Span): Span {
+  const { text, start, end } = trimSpan(
+    sliceSpan(title, 0, MAX_FIELD_LENGTHS.title),
+  );
+  return {
+    text: text.replace(MID_WORD_BREAK, '').replace(LINE_OR_COLUMN_BREAK, ' '),
+    start,
+    end,
+  };
+}
 
 function readLabelledTitle(
   { maskedText }: ParsedText,
@@ -80,7 +89,8 @@ function removePlacePrefix(title: Span, place?: Span): Span {
 
 function findUnlabelledTitle(
   parsed: ParsedText,
-  { productLine, place }: OtherFields,
+  productLine?: Span,
+  place?: Span,
 ): Span | undefined {
   const productName = productLine && removePlacePrefix(productLine, place);
   if (
@@ -105,28 +115,31 @@ function findUnlabelledTitle(
     : (productName ?? offer ?? getSegments(parsed, 'subject').map(trimSpan)[0]);
 }
 
-export function selectTitle(
+export function findLabelledTitle(
   parsed: ParsedText,
-  { productLine, place, code }: OtherFields,
+  place?: Span,
+  code?: Span,
 ): Span | undefined {
-  const omitOtherField = (span?: Span) =>
-    span &&
-    ![place?.text, `[${place?.text}]`].includes(span.text) &&
-    span.start !== code?.start
-      ? span
+  return selectFirst(getSegments(parsed, 'title'), segment => {
+    const title = readLabelledTitle(parsed, segment);
+    return title && title.text !== place?.text && title.start !== code?.start
+      ? formatTitle(title)
       : undefined;
-  const title =
-    selectFirst(getSegments(parsed, 'title'), segment =>
-      omitOtherField(readLabelledTitle(parsed, segment)),
-    ) ??
-    findUnlabelledTitle(parsed, {
-      productLine: omitOtherField(productLine),
-      place,
-    });
-  return (
-    title && {
-      ...title,
-      text: title.text.replace(MID_WORD_BREAK, '').replaceAll('\n', ' '),
-    }
+  });
+}
+
+/** Applies when no label names the product. */
+export function inferTitle(
+  parsed: ParsedText,
+  productLine?: Span,
+  place?: Span,
+): Span | undefined {
+  const isPlaceLine =
+    place && [place.text, `[${place.text}]`].includes(productLine?.text ?? '');
+  const title = findUnlabelledTitle(
+    parsed,
+    isPlaceLine ? undefined : productLine,
+    place,
   );
+  return title && formatTitle(title);
 }
