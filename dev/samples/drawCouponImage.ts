@@ -1,6 +1,6 @@
 import JsBarcode from 'jsbarcode';
 
-import { splitCodeIntoGroups } from '../../src/domain/benefits/couponCode';
+import { splitCodeIntoRows } from '../../src/domain/benefits/couponCode';
 import { ILLUSTRATIONS, type IllustrationName } from './illustrations';
 
 interface CouponImageOptions {
@@ -97,7 +97,7 @@ export async function drawCouponImage({
   );
   const canvas = document.createElement('canvas');
   const context = Object.assign(canvas, COUPON_IMAGE_SIZE).getContext('2d')!;
-  const groupedCode = splitCodeIntoGroups(code).join(' ');
+  const groupedCode = splitCodeIntoRows(code).flat().join(' ');
 
   // Spacing separates the periods of a date from its digits for text recognition.
   context.fontKerning = 'none';
