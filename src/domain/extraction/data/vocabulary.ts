@@ -54,7 +54,7 @@ export const PRODUCT = joinPatterns(
   // "아메리카노"
   /아메리카노|라떼|케이크|아이스크림|에이드|스무디|프라푸치노|샌드위치|팝콘|[가-힣] (?:tall|grande|T)$/,
   // "Afternoon Tea for Two"
-  /\b(?:credit|for (?:two|2)|\d+[- ](?:minute|hour|day|month)|tickets?|admission)\b/,
+  /\b(?:credit|birthday (?:reward|treat|gift)|for (?:two|2)|\d+[- ](?:minute|hour|day|month)|tickets?|admission)\b/,
 );
 
 // "GIFT VOUCHER" or "모바일 교환권", which fit any coupon

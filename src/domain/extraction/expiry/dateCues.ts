@@ -16,8 +16,8 @@ export const EXPIRY_BEFORE = joinPatterns(
   /\b(?:valid (?:up ?)?to|(?:void|not valid|invalid|be used|be redeemed|expires?) after|extended\b.{0,40}\b(?:to|until|through))$/,
   // "last day to use it is"
   /\blast day to (?:use|redeem|spend)\b.{0,30}$/,
-  // "만료 예정"
-  /(?:만료|소멸)(?: ?예정)?$/,
+  // "만료 예정" or "유효기간이"
+  /(?:(?:만료|소멸)(?: ?예정)?|(?:유효|사용) ?기[간한]이)$/,
 );
 
 export const EXPIRY_AFTER = joinPatterns(
@@ -35,7 +35,7 @@ export const COUPON_SUBJECT =
 
 // "now through", "Offer ends" or "(~"
 export const DEADLINE_BEFORE =
-  /(?:\b(?:until|till?|through|thru|ends?|ending|by|before|deadline|no later than|last day)|~)$/i;
+  /(?:\b(?:until|till?|through|thru|ends?|ending|by|before|deadline|no later than|past|last day)|~)$/i;
 
 // "까지", "한 달간" or " only"
 export const DEADLINE_AFTER =

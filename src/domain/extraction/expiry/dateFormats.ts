@@ -78,9 +78,9 @@ const SHORT_FORMATS: DateFormat[] = [
 
 const KOREAN_FORMATS: DateFormat[] = [
   {
-    // "2027년 3월 5일" or "3월 5일"
+    // "2027년 3월 5일", "3월 5일", or "20274 3월 5일" with a misread unit
     pattern:
-      /(?=\d)(?<!\d)(?:((?:20)?\d\d) ?[년넌]\s?)?(\d\d?) ?[월윌웜웰]\s?(\d\d?)(?: ?[일밀익알]|(?![\d,.]| ?[%만천원개장잔주]))/g,
+      /(?=\d)(?<!\d)(?:((?:20)?\d\d)(?: ?[년넌]\s?|(?<=20\d\d)\S? ))?(\d\d?) ?[월윌웜웰]\s?(\d\d?)(?: ?[일밀익알]|(?![\d,.]| ?[%만천원개장잔주]))/g,
     parse: parseYearFirst,
   },
   {

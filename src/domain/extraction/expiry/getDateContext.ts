@@ -20,9 +20,9 @@ export interface DateContext {
 }
 
 const CONTEXT_LENGTH = 80;
-// " ~ " or " through Sunday, "
+// " ~ ", "(발행일) → " or " through 11:59pm ET Sunday, "
 const RANGE_SEPARATOR =
-  /^\.?\s?(?:[~–—-]|부터\s?~?|에서|to|through|thru|until|till?)\s?(?:[a-z]{3,9}day,? |(?:sun|mon|tue|wed|thu|fri|sat)[.,]? )?$/i;
+  /^\.?(?: ?\([^()]{1,8}\))?\s?(?:[~–—ㅡ―→=_>^-]{1,2}|부터\s?~?|에서|to|through|thru|until|till?)\s?(?:\d\d?(?::\d\d)? ?[ap]\.?m\.?(?: [a-z]{1,3}t)?(?: on)? )?(?:[a-z]{3,6}day,? |(?:sun|mon|tue|wed|thu|fri|sat)[.,]? )?$/i;
 // " and " after "between 1 March"
 const BETWEEN_RANGE = /\bbetween .{4,24} and $/i;
 // ". " before a capital letter, or a line break that does not wrap a sentence

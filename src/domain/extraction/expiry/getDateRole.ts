@@ -17,6 +17,8 @@ export type DateRole =
   | 'issue'
   | 'unrelated';
 
+// "RE712t": a short first word is a label that was misread
+const UNKNOWN_LABEL = /^(?![A-Z][a-z]+$)\S{1,7}$/;
 // " price" after "1/2"
 const QUANTITY_UNIT =
   /^ ?(?:off\b|price|lbs?\b|oz\b|cups?\b|inch|가격|할인|[통판개잔배인원만천]|마리|조각|사이즈)/i;
@@ -76,7 +78,8 @@ const ROLE_RULES: [DateRole, (context: DateContext) => boolean][] = [
   ],
   [
     'standalone',
-    ({ needsCue, before, after }) => !needsCue && !LETTER.test(before + after),
+    ({ needsCue, before, after }) =>
+      !needsCue && !LETTER.test(before.replace(UNKNOWN_LABEL, '') + after),
   ],
   ['unknown', ({ needsCue }) => !needsCue],
 ];

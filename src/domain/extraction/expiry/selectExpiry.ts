@@ -53,6 +53,16 @@ function createFirstMentionRule(
   };
 }
 
+/** A labelled date that is not in the future, directly above one that is, starts a range. */
+function findStackedRangeEnd(context: ExpiryContext): DateMention[] {
+  const first = filterByRole(context, 'labelledExpiry').at(0);
+  return first?.dates.some(date => date <= context.today)
+    ? findStandaloneDates(context).filter(
+        ({ start }) => start === first.end + 1,
+      )
+    : [];
+}
+
 function toMention({ start, end, date }: RelativeExpiry): DateMention {
   return {
     start,
@@ -119,6 +129,7 @@ function findStandaloneDates(context: ExpiryContext): DateMention[] {
 /** The first rule that finds a mention decides, even if its date is impossible. */
 const EXPIRY_RULES: ExpiryRule[] = [
   createFirstMentionRule('updatedExpiry', 0.95),
+  { confidence: 0.7, findMentions: findStackedRangeEnd },
   createFirstMentionRule('labelledExpiry', 0.95),
   createFirstMentionRule('statedExpiry', 0.9),
   createFirstMentionRule('registrationDeadline', 0.8),

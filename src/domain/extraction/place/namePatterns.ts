@@ -68,7 +68,7 @@ export const ENGLISH_NAME_PATTERNS: NamePatterns = {
   weakPhrases: [
     // "Love, Gorman"
     new RegExp(
-      String.raw`\b(?:Love|Regards|Cheers|Sincerely),\s(${NAME})`,
+      String.raw`\b(?:Love|Regards|Cheers|Sincerely|(?<=[.\n]\s)Thanks),\s(${NAME})`,
       'g',
     ),
   ],

@@ -96,7 +96,9 @@ const PLACE_RULES: ((context: PlaceContext) => Span | undefined)[] = [
 ];
 
 export function findLabelledPlace(parsed: ParsedText): Span | undefined {
-  return selectFirst(getSegments(parsed, 'place'), segment =>
+  const segments = getSegments(parsed, 'place');
+  const headings = segments.filter(({ isHeading }) => isHeading);
+  return selectFirst(headings.length > 0 ? headings : segments, segment =>
     readPlaceName(parsed, segment),
   );
 }

@@ -26,7 +26,7 @@ const CONTEXT_LENGTH = 24;
 const COLON_SUFFIX =
   /^(?: ?\([^()]{1,14}\)|\/[가-힣A-Za-z ]{2,12}| ?\d(?= ?:\D))?[.\]>】]?(?: ?#)?\s?[:;]\s?/;
 // "]" and the line end after "[상품명"
-const COLUMN_SUFFIX = /^(?:[.\]>】]?(?: ?#)?(?:\t|$| [|ㅣ│] )|[\]】] ?)/;
+const COLUMN_SUFFIX = /^(?:[.\]>】]?(?: ?#)?(?:\t|$| [|ㅣ│–=-] )|[\]】] ?)/;
 // "는 " after "사용처"
 const WORD_SUFFIX = /^(?:[은는.]? |(?=[\d[(~#]))/;
 // "에서" after "교환처"

@@ -15,10 +15,13 @@ const SPECIAL_CHARACTER = /[^\t\n -~가-힣](?:(?<=\r)\n|[\udc00-\udfff])?/g;
 // "ＡＢ１２" and the mathematical bold letters of advertisements. NFKC applies to
 // these only, because it also rewrites "ㅋㅋ", "①" and "™", which the user reads.
 const STYLED_CHARACTER = /[\uff01-\uff5e\uffe0-\uffe6\ud835]/;
+// "*SAVE20*", which messengers show in bold
+const BOLD_MARKUP =
+  /\*(?<![^\s(]\*)\*?([^\s*](?:[^*\n]{0,80}[^\s*-])?)\*\*?(?![\w*가-힣])/g;
 // The gap in "교환처      설빙"
 const WHITESPACE_RUN = /[ \t\n]{2,}/g;
 // "1.25ㄴ", which is how Korean text recognition reads "1.25L"
-const MISREAD_LITER = /(\d)ㄴ(?!ㄴ)/g;
+const MISREAD_LITER = /ㄴ(?<=\dㄴ)(?!ㄴ)/g;
 // "뿌 링 클 + 콜 라": a line in which no two syllables touch
 const SPACED_LINE = /^(?!.*[가-힣]{2}).*[가-힣] [가-힣].*$/gm;
 // "스 타 벅 스" inside a line
@@ -62,8 +65,9 @@ export function normalizeText(text: string): string {
   const normalizedText = text
     .normalize('NFC')
     .replace(SPECIAL_CHARACTER, normalizeCharacter)
+    .replace(BOLD_MARKUP, (_match, content: string) => content)
     .replace(WHITESPACE_RUN, collapseWhitespace)
-    .replace(MISREAD_LITER, '$1L')
+    .replace(MISREAD_LITER, 'L')
     .trim();
   return SPACED_PAIR.test(normalizedText)
     ? normalizedText

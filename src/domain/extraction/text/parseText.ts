@@ -27,15 +27,27 @@ const MASK_CHARACTER = '\ufffc';
 // "https://example.com/g/4Hk2", "example.com/mom" or "@example.com"
 const ADDRESS =
   /(?:https?:\/\/|www\.)[!-~]+|\.(?:com?|net|kr|uk|au|ly|me|io|gl)\/[!-~]*|@[a-z][a-z\d-]{0,40}\.[a-z.]+/gi;
-// "쿠폰". One syllable is not enough, because icons are misread as syllables.
-const HANGUL_WORD = /[가-힣] ?[가-힣]|\d ?월/;
+/** An English coupon keeps its language despite "[국외발신]" or a Korean status bar. */
+const MAX_LETTERS_PER_SYLLABLE = 5;
+
+function isKoreanText(text: string): boolean {
+  let syllableCount = 0;
+  let letterCount = 0;
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    // Only lowercase letters count: codes and logos are uppercase in any language.
+    letterCount += Number(code >= 0x61 && code <= 0x7a);
+    syllableCount += Number(code >= 0xac00 && code <= 0xd7a3);
+  }
+  return letterCount < syllableCount * MAX_LETTERS_PER_SYLLABLE;
+}
 
 export function parseText(rawText: string): ParsedText {
   const text = normalizeText(rawText);
   const maskedText = text.replace(ADDRESS, address =>
     MASK_CHARACTER.repeat(address.length),
   );
-  const isKorean = HANGUL_WORD.test(text);
+  const isKorean = isKoreanText(maskedText);
   const lines = splitLines(createSpan(maskedText), isKorean);
   return {
     text,

@@ -32,6 +32,17 @@ const QUOTE_OR_NOTE =
 // "2027.03.05", "1234 5678" or "080-000-0000"
 const DATE_OR_NUMBER =
   /\d{3}[ -]{0,3}\d{4}|\d\d[./]\d\d?[./]\d|\d월 ?\d|\d까지|[a-z\d],? 20\d\d$/;
+// "생일 축하해요 세트"
+const GREETING_PRODUCT = /^.{1,14} (?:세트|케이크)/;
+const NON_PRODUCT_PATTERNS = [
+  DATE_OR_NUMBER,
+  SCREEN_TEXT,
+  ISSUER,
+  CONDITION,
+  GENERIC_NAME,
+];
+// "이마트 성수점" or "Starbucks Rewards"
+const BRANCH_OR_PROGRAM = /(?:점| 멤버십| rewards| pharmacy| app)$/i;
 
 function toComparable(text: string): string {
   return text.replaceAll(' ', '').toLowerCase();
@@ -49,7 +60,7 @@ function findBrand(
   const isPlace =
     labelledPlace?.text[0] === cell.text[0] &&
     toComparable(labelledPlace.text).startsWith(toComparable(cell.text));
-  return isPlace || (chain && cell.text.endsWith('점'))
+  return isPlace || (chain && BRANCH_OR_PROGRAM.test(cell.text))
     ? cell
     : findMisreadChain(cell);
 }
@@ -58,14 +69,8 @@ export function isProductText(text: string): boolean {
   return (
     text.length <= MAX_HEADING_LENGTH &&
     WORD.test(text) &&
-    ![
-      DATE_OR_NUMBER,
-      SENTENCE,
-      SCREEN_TEXT,
-      ISSUER,
-      CONDITION,
-      GENERIC_NAME,
-    ].some(pattern => pattern.test(text))
+    (!SENTENCE.test(text) || GREETING_PRODUCT.test(text)) &&
+    !NON_PRODUCT_PATTERNS.some(pattern => pattern.test(text))
   );
 }
 

@@ -49,6 +49,9 @@ const KOREAN_OFFER_NOUNS = [
 // "두피 클리닉 ": up to four words without a particle or verb ending
 const KOREAN_MODIFIERS =
   /(?<![가-힣A-Za-z\d]|\d[,./])(?:(?:[가-힣A-Za-z\d+%]|[,./](?=\d)){1,12}(?<![은는을를에께면고서며게해의로도만님신한된나요다]|까지|부터|맞이|이상|[님분]이|(?:구매|주문|방문|결제| )시) ){0,4}[가-힣A-Za-z\d,]{0,12}$/;
+// " 아메리카노 Tall을 보내드립니다" after the place
+const PRODUCT_AFTER_PLACE =
+  /^\]? ((?:(?![님께]|에서)[^\n.,!]){2,30}?)(?:[을를] (?:보내|드|선물|증정)| 선물이 도착)/;
 
 function findKoreanOffer(text: Span, place?: Span): Span | undefined {
   const isSpecific = (offer?: Span) =>
@@ -89,5 +92,8 @@ export function findOfferPhrase(
   place?: Span,
 ): Span | undefined {
   const text = createSpan(maskedText.slice(0, OFFER_SEARCH_LENGTH));
-  return isKorean ? findKoreanOffer(text, place) : findEnglishOffer(text);
+  return isKorean
+    ? (findKoreanOffer(text, place) ??
+        (place && matchSpan(sliceSpan(text, place.end), PRODUCT_AFTER_PLACE)))
+    : findEnglishOffer(text);
 }
