@@ -1,6 +1,20 @@
-import type { Benefit } from '../src/types/benefit.types';
+import type { Benefit, BenefitDetails } from '../src/types/benefit.types';
 
 let benefitCount = 0;
+
+export function buildDetails(
+  overrides: Partial<BenefitDetails> = {},
+): BenefitDetails {
+  return {
+    title: 'Iced Americano',
+    place: 'Maple Coffee',
+    code: null,
+    note: null,
+    expiresOn: '2027-01-18',
+    offsets: [7, 1, 0],
+    ...overrides,
+  };
+}
 
 /** An active, manually entered benefit that expires 10 days after the fake clock's default date. */
 export function buildBenefit(overrides: Partial<Benefit> = {}): Benefit {
@@ -8,12 +22,7 @@ export function buildBenefit(overrides: Partial<Benefit> = {}): Benefit {
   return {
     id: `benefit-${benefitCount}`,
     userId: 'user-1',
-    title: 'Iced Americano',
-    place: 'Maple Coffee',
-    code: null,
-    note: null,
-    expiresOn: '2027-01-18',
-    offsets: [7, 1, 0],
+    ...buildDetails(),
     status: 'active',
     sourceType: 'manual',
     sourceText: null,

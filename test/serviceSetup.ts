@@ -1,3 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { lightFormat } from 'date-fns';
+
 import { createServices, type Services } from '../src/services/createServices';
 import { getSignedInAccount } from '../src/services/stores';
 import type { Benefit } from '../src/types/benefit.types';
@@ -59,4 +63,56 @@ export async function setUpSignedInPhone(
   await signInWithEmail(services, adapters);
   await seedBenefits(services, benefits);
   return { adapters, services };
+}
+
+/** The fakes use only microtasks, so work that a service did not await ends before the next macrotask. */
+export async function waitForBackgroundTasks(): Promise<void> {
+  await setImmediate();
+}
+
+/** Starts a new process and waits for its reminder sync, recognition and resumed deletion. */
+export async function restartServices(
+  adapters: FakeAdapters,
+): Promise<Services> {
+  await waitForBackgroundTasks();
+  const services = await launchServices(adapters);
+  await waitForBackgroundTasks();
+  return services;
+}
+
+export async function switchAccount(
+  services: Services,
+  adapters: FakeAdapters,
+  email: string,
+): Promise<void> {
+  await services.session.signOut();
+  await signInWithEmail(services, adapters, email);
+  await waitForBackgroundTasks();
+}
+
+export function getBenefits(services: Services): Benefit[] {
+  return services.stores.benefits.getState().benefits;
+}
+
+export function getImportQueue(services: Services) {
+  return services.stores.imports.getState().queue;
+}
+
+export function getSnackbarText(services: Services): string | undefined {
+  return services.stores.snackbar.getState().message?.text;
+}
+
+export function getImageFileNames(adapters: FakeAdapters): string[] {
+  return [...adapters.imageStorage.files.keys()];
+}
+
+export function formatLocalTime(date: Date): string {
+  return lightFormat(date, 'yyyy-MM-dd HH:mm');
+}
+
+/** Returns the local time of each pending notification, soonest first. */
+export function getNotificationTimes(adapters: FakeAdapters): string[] {
+  return adapters.notifier.pendingNotifications.map(({ fireAt }) =>
+    formatLocalTime(fireAt),
+  );
 }
