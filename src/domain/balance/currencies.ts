@@ -27,8 +27,22 @@ export const CURRENCIES: Record<CurrencyCode, Currency> = {
 
 export const CURRENCY_CODES = Object.keys(CURRENCIES) as CurrencyCode[];
 
-// "₩30,000" and "3만원권" in a title
-const WORD_WITH_DIGIT = /\S*\d\S*/g;
+/** Matches "₩30,000", "3만원권" and "50 €", but no marker inside a word ("cad" in "Arcade1Up"). */
+function buildMarkedAmountPattern({ source }: RegExp): RegExp {
+  const alternatives = [
+    `(?:^|[^a-z가-힣])(?:${source}) ?\\d`,
+    `\\d[만천백]?(?:${source})(?![a-z])`,
+    `\\d[만천백]? (?:${source})(?![a-z가-힣])`,
+  ];
+  return new RegExp(alternatives.join('|'), 'i');
+}
+
+/** Returns the currencies that the amounts in text can be in; "$5" has several. */
+export function findCurrencyCodes(text: string): CurrencyCode[] {
+  return CURRENCY_CODES.filter(code =>
+    buildMarkedAmountPattern(CURRENCIES[code].marker).test(text),
+  );
+}
 
 /** Prefers a currency that title names, then the phone's currencies. */
 export function selectCurrencyCode(
@@ -38,9 +52,11 @@ export function selectCurrencyCode(
   const supportedCodes = deviceCodes.filter(
     (code): code is CurrencyCode => code in CURRENCIES,
   );
-  const amountText = title.match(WORD_WITH_DIGIT)?.join(' ') ?? '';
-  const titleCode = [...supportedCodes, ...CURRENCY_CODES].find(code =>
-    CURRENCIES[code].marker.test(amountText),
+  const titleCodes = findCurrencyCodes(title);
+  return (
+    supportedCodes.find(code => titleCodes.includes(code)) ??
+    titleCodes[0] ??
+    supportedCodes[0] ??
+    'USD'
   );
-  return titleCode ?? supportedCodes[0] ?? 'USD';
 }
