@@ -1,0 +1,95 @@
+import { AmountError } from './AmountError';
+import { parseAmount } from './parseAmount';
+
+it.each([
+  ['4500', 4500],
+  ['4,500', 4500],
+  ['4.500', 4500],
+  ['4 500', 4500],
+  ['4500원', 4500],
+  [' 4,500 원 ', 4500],
+  ['₩4,500', 4500],
+  ['￦４，５００', 4500],
+  ['\\4500', 4500],
+  ['KRW 4500', 4500],
+  ['₩4,500원', 4500],
+  ['1,234,567', 1_234_567],
+  ['3만', 30_000],
+  ['3만 원', 30_000],
+  ['만원', 10_000],
+  ['5천원', 5000],
+  ['1.5만', 15_000],
+  ['1만5천', 15_000],
+  ['만5천원', 15_000],
+  ['1만 5,000원', 15_000],
+  ['4천5백원', 4500],
+  ['1만 2천 500원', 12_500],
+  ['1,000만원', 10_000_000],
+  ['999,999,999', 999_999_999],
+])('reads %j as %d won', (input, expected) => {
+  expect(parseAmount(input, 'KRW')).toBe(expected);
+});
+
+it.each([
+  ['12.50', 'USD', 1250],
+  ['12.5', 'USD', 1250],
+  ['12', 'USD', 1200],
+  ['12.', 'USD', 1200],
+  ['.99', 'USD', 99],
+  ['19.99', 'USD', 1999],
+  ['4,500', 'USD', 450_000],
+  ['$1,234.56', 'USD', 123_456],
+  ['US$ 5', 'USD', 500],
+  ['$12.50 USD', 'USD', 1250],
+  ['20 dollars', 'USD', 2000],
+  ['12,50 €', 'EUR', 1250],
+  ['1.234,56', 'EUR', 123_456],
+  ['1\u202f234,56 euros', 'EUR', 123_456],
+  ['£7.05', 'GBP', 705],
+  ['1,200円', 'JPY', 1200],
+  ['CA$25', 'CAD', 2500],
+  ['$25', 'AUD', 2500],
+])('reads %j in %s as %d minor units', (input, currencyCode, expected) => {
+  expect(parseAmount(input, currencyCode)).toBe(expected);
+});
+
+it.each([
+  [' ', 'KRW', 'empty'],
+  ['원', 'KRW', 'empty'],
+  ['abc', 'KRW', 'unreadable'],
+  ['-4500', 'KRW', 'unreadable'],
+  ['1e3', 'KRW', 'unreadable'],
+  ['45OO', 'KRW', 'unreadable'],
+  ['4,5000', 'KRW', 'unreadable'],
+  ['4500 3000', 'KRW', 'unreadable'],
+  ['4500+3000', 'KRW', 'unreadable'],
+  ['4500원3000', 'KRW', 'unreadable'],
+  ['1,5만', 'KRW', 'unreadable'],
+  ['1 2만', 'KRW', 'unreadable'],
+  ['1만5', 'KRW', 'unreadable'],
+  ['4천5', 'KRW', 'unreadable'],
+  ['5천5000', 'KRW', 'unreadable'],
+  ['5천1만', 'KRW', 'unreadable'],
+  ['.', 'USD', 'unreadable'],
+  ['1.2.3', 'USD', 'unreadable'],
+  ['1,234,56', 'USD', 'unreadable'],
+  ['12 50', 'USD', 'unreadable'],
+  ['12달러50', 'USD', 'unreadable'],
+  ['12€50', 'EUR', 'unreadable'],
+  ['1.234', 'USD', 'ambiguous'],
+  ['12.500', 'EUR', 'ambiguous'],
+  ['12.50', 'KRW', 'fractionNotAllowed'],
+  ['4,50', 'KRW', 'fractionNotAllowed'],
+  ['45,00', 'JPY', 'fractionNotAllowed'],
+  ['$12', 'KRW', 'otherCurrency'],
+  ['4500원', 'USD', 'otherCurrency'],
+  ['CA$5', 'USD', 'otherCurrency'],
+  ['0', 'KRW', 'zero'],
+  ['0.00', 'USD', 'zero'],
+  ['1,000,000,000', 'KRW', 'tooLarge'],
+  ['482190357716482190357716', 'KRW', 'tooLarge'],
+])('rejects %j in %s as %s', (input, currencyCode, expectedCode) => {
+  expect(() => parseAmount(input, currencyCode)).toThrow(
+    new AmountError(expectedCode),
+  );
+});
