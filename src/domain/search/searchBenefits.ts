@@ -2,12 +2,14 @@ import { disassemble } from 'es-hangul';
 
 import type { Benefit } from '../../types/benefit.types';
 
-// "Iced Americano", "4821-9035"
-const IGNORED_CHARACTERS = /[\s\u200b'’-]/g;
-// NFKC would turn the keyboard's jamo ("ㅅ") into conjoining jamo, so it skips them.
+// "Iced Americano", "4821-9035", "30,000" and the combining accent of a decomposed "é"
+const IGNORED_CHARACTERS = /[\s\u200b'’,-]|[\u0300-\u036f]/g;
+// NFKD would turn the keyboard's jamo ("ㅅ") into conjoining jamo, so it skips them.
 const NON_JAMO_RUN = /[^ㄱ-ㅣ]+/g;
 // "벅", "ㅄ"
 const HANGUL_CHARACTER = /[가-힣ㄱ-ㅣ]/g;
+// "ㅡ" in "ㅅㅡㅌ"
+const VOWEL_JAMO = /[ㅏ-ㅣ]/;
 
 export interface SearchEntry {
   benefit: Benefit;
@@ -30,8 +32,9 @@ function getJamo(character: string): string {
 
 function normalizeSearchText(text: string): string {
   return text
-    .replace(NON_JAMO_RUN, run => run.normalize('NFKC'))
+    .replace(NON_JAMO_RUN, run => run.normalize('NFKD'))
     .replace(IGNORED_CHARACTERS, '')
+    .normalize('NFC')
     .toLowerCase();
 }
 
@@ -57,11 +60,11 @@ export function searchBenefits(index: SearchEntry[], query: string): Benefit[] {
     HANGUL_CHARACTER,
     getJamo,
   );
+  // In jamo, ㄱㅅ would also match the final consonant of 벅 before 스.
+  const searchedField = VOWEL_JAMO.test(queryJamo)
+    ? 'jamo'
+    : 'initialConsonants';
   return index
-    .filter(
-      entry =>
-        entry.jamo.includes(queryJamo) ||
-        entry.initialConsonants.includes(queryJamo),
-    )
+    .filter(entry => entry[searchedField].includes(queryJamo))
     .map(entry => entry.benefit);
 }
