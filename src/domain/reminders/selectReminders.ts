@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { endOfDay, subDays } from 'date-fns';
 
 import type { Benefit } from '../../types/benefit.types';
 import type { PlannedReminder } from '../../types/reminder.types';
@@ -14,8 +14,17 @@ export interface ReminderSelection {
   scheduled: PlannedReminder[];
   /** When to ask the user to open the app; null when every planned reminder is scheduled. */
   overflowAt: Date | null;
-  /** Pending notifications that are due but undelivered, because inexact alarms fire late. */
+  /** Today's notifications that are due but still pending, because inexact alarms fire late. */
   delayedIds: string[];
+}
+
+function isBenefitUnchanged(
+  benefits: Benefit[],
+  { benefitId, fireAt }: PlannedReminder,
+): boolean {
+  return benefits.some(
+    ({ id, updatedAt }) => id === benefitId && updatedAt <= fireAt,
+  );
 }
 
 export function selectReminders(
@@ -24,14 +33,20 @@ export function selectReminders(
   now: Date,
   pendingIds: Set<string>,
 ): ReminderSelection {
-  const reminders = planReminders(benefits, reminderTime, subDays(now, 1));
+  // An alarm from an earlier day, or one whose benefit changed since, would show outdated text.
+  const reminders = planReminders(
+    benefits,
+    reminderTime,
+    endOfDay(subDays(now, 1)),
+  );
   const planned = reminders.filter(
     ({ fireAt }) => fireAt.getTime() > now.getTime(),
   );
   const delayedIds = reminders
     .filter(({ fireAt }) => fireAt.getTime() <= now.getTime())
+    .filter(reminder => pendingIds.has(getReminderId(reminder)))
+    .filter(reminder => isBenefitUnchanged(benefits, reminder))
     .map(getReminderId)
-    .filter(id => pendingIds.has(id))
     .slice(0, MAX_PENDING_NOTIFICATIONS - 1);
 
   const capacity = MAX_PENDING_NOTIFICATIONS - delayedIds.length;
