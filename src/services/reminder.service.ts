@@ -70,11 +70,18 @@ export function createReminderService(context: ServiceContext) {
 
   /** Shows the system prompt if the user has never answered it, then syncs. Never rejects. */
   async function requestPermissionAndSync(): Promise<void> {
-    if (canRequestPermission()) {
+    const shouldPrompt = canRequestPermission();
+    if (shouldPrompt) {
       stores.reminders.setState({ permissionStatus: null });
+    }
+    // Recorded without a prompt too: before Android 13 the permission starts
+    // granted, and once it is revoked only the system settings can grant it.
+    if (!stores.deviceSettings.getState().hasRequestedNotificationPermission) {
       await updateDeviceSettings(context, {
         hasRequestedNotificationPermission: true,
       });
+    }
+    if (shouldPrompt) {
       // A failed request leaves the permission ungranted, which the sync reports.
       await Promise.allSettled([notifier.requestPermission()]);
     }
