@@ -27,8 +27,11 @@ export function createSessionService(
 
   async function loadAccount(account: Account): Promise<void> {
     const settings = await readSettings(context, account.userId);
-    const benefits = await readBenefits(database, account.userId);
-    const queue = await readImportQueue(database);
+    // Queued together, so that no sweep or share commits between the reads and is then overwritten.
+    const [benefits, queue] = await Promise.all([
+      readBenefits(database, account.userId),
+      readImportQueue(database),
+    ]);
     stores.settings.setState(settings);
     stores.benefits.setState({ benefits });
     stores.imports.setState({ queue });
