@@ -46,14 +46,17 @@ export function readImportQueue(
   return selectImports(connection, `user_id = ${SESSION_USER_ID}`);
 }
 
-/** Appends to the queue of the signed-in account, or to the unclaimed queue while signed out. */
+/** Without userId, appends to the queue of the signed-in account, or to the unclaimed queue while signed out. */
 export async function appendImports(
   transaction: DatabaseConnection,
   newImports: NewImport[],
+  userId?: string,
 ): Promise<void> {
   const [queue] = await transaction.execute(
-    `SELECT ${SESSION_USER_ID} AS user_id, COALESCE(MAX(position), 0) AS last_position
-     FROM pending_imports WHERE pending_imports.user_id IS ${SESSION_USER_ID}`,
+    `SELECT owner.user_id AS user_id, COALESCE(MAX(position), 0) AS last_position
+     FROM (SELECT COALESCE(?, ${SESSION_USER_ID}) AS user_id) AS owner
+     LEFT JOIN pending_imports ON pending_imports.user_id IS owner.user_id`,
+    [userId ?? null],
   );
   const rows = newImports.map((newImport, index) =>
     toRow({

@@ -58,9 +58,12 @@ export function createImportService(
     };
   }
 
-  async function enqueueImports(newImports: NewImport[]): Promise<void> {
+  async function enqueueImports(
+    newImports: NewImport[],
+    userId?: string,
+  ): Promise<void> {
     const queue = await database.runTransaction(async transaction => {
-      await appendImports(transaction, newImports);
+      await appendImports(transaction, newImports, userId);
       return readImportQueue(transaction);
     });
     stores.imports.setState({ queue });
@@ -80,6 +83,8 @@ export function createImportService(
 
   /** Queues the acceptable items and tells the user why the others were rejected. Never rejects. */
   async function importItems(items: IncomingItem[]): Promise<void> {
+    // Read before the copies, during which the user can sign out.
+    const userId = stores.session.getState().account?.userId;
     const newImports: NewImport[] = [];
     const errorCodes = items
       .slice(MAX_BATCH_SIZE)
@@ -92,7 +97,7 @@ export function createImportService(
       }
     }
     try {
-      await enqueueImports(newImports);
+      await enqueueImports(newImports, userId);
     } catch (error) {
       errorCodes.push(getImportErrorCode(error, 'writeFailed'));
       await images.releaseImages(newImports);
