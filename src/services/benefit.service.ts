@@ -41,11 +41,9 @@ export function createBenefitService(
   function buildBenefit(
     source: BenefitSource,
     details: BenefitDetails,
+    id = adapters.random.generateUuid(),
   ): Benefit {
-    const identity = {
-      id: adapters.random.generateUuid(),
-      userId: getSignedInAccount(stores).userId,
-    };
+    const identity = { id, userId: getSignedInAccount(stores).userId };
     return createBenefit(identity, source, details, clock.getNow());
   }
 
@@ -70,7 +68,9 @@ export function createBenefitService(
   ): Promise<void> {
     if (pendingImport) {
       const source = toBenefitSource(pendingImport, details.code);
-      await addBenefits([buildBenefit(source, details)], [pendingImport.id]);
+      // With the import's id, a repeated save writes the same row.
+      const benefit = buildBenefit(source, details, pendingImport.id);
+      await addBenefits([benefit], [pendingImport.id]);
     } else {
       await addBenefits([buildBenefit(MANUAL_SOURCE, details)]);
     }
