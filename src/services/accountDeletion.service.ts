@@ -63,11 +63,13 @@ export function createAccountDeletionService(
 
   async function deleteRemoteAndLocalData(
     appleAuthorizationCode: string | null,
+    renewedToken?: string,
   ): Promise<void> {
     const { userId } = getSignedInAccount(stores);
     await setDeletionPending(database, userId, true);
     try {
-      await api.deleteAccount(await readSessionToken(), appleAuthorizationCode);
+      const sessionToken = renewedToken ?? (await readSessionToken());
+      await api.deleteAccount(sessionToken, appleAuthorizationCode);
     } catch (error) {
       await setDeletionPending(database, userId, false);
       throw error;
@@ -89,10 +91,10 @@ export function createAccountDeletionService(
     }
   }
 
-  async function renewSessionToken({
-    account,
-    sessionToken,
-  }: Session): Promise<void> {
+  async function deleteWithRenewedSession(
+    { account, sessionToken }: Session,
+    appleAuthorizationCode: string | null,
+  ): Promise<void> {
     const { userId, email } = getSignedInAccount(stores);
     // An address whose account was already deleted elsewhere signs in with a new userId.
     const isSameUser =
@@ -100,24 +102,24 @@ export function createAccountDeletionService(
     if (!isSameUser) {
       throw new AccountMismatchError();
     }
-    await adapters.tokenStorage.setToken(sessionToken);
+    // Only a resumed deletion reads the stored token, so a failing keychain does not prevent this one.
+    await Promise.allSettled([adapters.tokenStorage.setToken(sessionToken)]);
+    await deleteRemoteAndLocalData(appleAuthorizationCode, sessionToken);
   }
 
   async function deleteAccountWithEmailCode(
     email: string,
     code: string,
   ): Promise<void> {
-    await authentication.verifyEmailCode(email, code, async renewedSession => {
-      await renewSessionToken(renewedSession);
-      await deleteRemoteAndLocalData(null);
-    });
+    await authentication.verifyEmailCode(email, code, renewedSession =>
+      deleteWithRenewedSession(renewedSession, null),
+    );
   }
 
   async function deleteAccountWithApple(): Promise<void> {
     const result = await authentication.authenticateWithApple();
     if (result !== null) {
-      await renewSessionToken(result.session);
-      await deleteRemoteAndLocalData(result.authorizationCode);
+      await deleteWithRenewedSession(result.session, result.authorizationCode);
     }
   }
 
