@@ -3,6 +3,7 @@ import { createBufferedEmitter } from '../../test/fakes/createBufferedEmitter';
 import { deviceStore, type DeviceNotification } from '../phone/deviceStore';
 import { clock } from './clock';
 import { setForeground } from './lifecycle';
+import { simulateFault } from './simulateFault';
 
 const taps = createBufferedEmitter<string>();
 
@@ -12,6 +13,7 @@ function omitNotification(notifications: DeviceNotification[], id: string) {
 
 export const notifier: Notifier = {
   async scheduleNotification(id, fireAt, title, body, benefitId) {
+    simulateFault('scheduling');
     deviceStore.setState(state => ({
       scheduledNotifications: [
         ...omitNotification(state.scheduledNotifications, id),

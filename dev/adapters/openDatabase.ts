@@ -4,11 +4,14 @@ import type {
   DatabaseConnection,
   SqlRow,
 } from '../../src/types/adapters.types';
+import { simulateFault } from './simulateFault';
 
 export async function openDatabase(): Promise<DatabaseConnection> {
   const database = await openAsync({ name: 'tillday.sqlite' });
   return {
-    execute: async (sql, parameters) =>
-      (await database.execute(sql, parameters)).rows as SqlRow[],
+    async execute(sql, parameters) {
+      simulateFault('storage');
+      return (await database.execute(sql, parameters)).rows as SqlRow[];
+    },
   };
 }

@@ -13,7 +13,12 @@ import {
   createSampleBenefits,
   drawSharedSample,
 } from '../samples/createSamples';
-import { deviceStore, processStore, type Language } from './deviceStore';
+import {
+  deviceStore,
+  processStore,
+  type Fault,
+  type Language,
+} from './deviceStore';
 
 export type PhoneControls = ReturnType<typeof createPhoneControls>;
 
@@ -53,6 +58,9 @@ export function createPhoneControls(adapters: Adapters, services: Services) {
     setPhotoAccess(isPhotoAccessAllowed: boolean) {
       runInBackground(() => deviceStore.setState({ isPhotoAccessAllowed }));
     },
+    setFault: (fault: Fault) => deviceStore.setState({ fault }),
+    countStoredImages: async () =>
+      (await adapters.imageStorage.listFileNames()).length,
     shareFiles: (files: File[]) => shareItems(files.map(createIncomingFile)),
     shareText: (text: string) => shareItems([{ kind: 'text', text }]),
     async shareSampleCoupon() {

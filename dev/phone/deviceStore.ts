@@ -5,6 +5,8 @@ import type { PermissionStatus } from '../../src/types/adapters.types';
 
 export type Language = 'en' | 'ko';
 
+export type Fault = 'none' | 'storage' | 'recognition' | 'scheduling';
+
 export interface DeviceNotification {
   id: string;
   /** Milliseconds since the epoch. */
@@ -19,6 +21,7 @@ interface DeviceState {
   language: Language;
   notificationPermission: PermissionStatus;
   isPhotoAccessAllowed: boolean;
+  fault: Fault;
   /** Soonest first. */
   scheduledNotifications: DeviceNotification[];
   deliveredNotifications: DeviceNotification[];
@@ -32,6 +35,7 @@ export const deviceStore = createStore(
       language: navigator.language.startsWith('ko') ? 'ko' : 'en',
       notificationPermission: 'undetermined',
       isPhotoAccessAllowed: true,
+      fault: 'none',
       scheduledNotifications: [],
       deliveredNotifications: [],
     }),
