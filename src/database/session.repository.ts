@@ -55,13 +55,20 @@ export async function setDeletionPending(
   );
 }
 
+/** Returns the imagePath of each deleted benefit and import. */
 export async function deleteAccountRows(
   transaction: DatabaseConnection,
   userId: string,
-): Promise<void> {
+): Promise<{ imagePath: string | null }[]> {
+  const rows = await transaction.execute(
+    `SELECT image_path FROM benefits WHERE user_id = ?
+     UNION SELECT image_path FROM pending_imports WHERE user_id = ?`,
+    [userId, userId],
+  );
   for (const tableName of ['benefits', 'pending_imports', 'session']) {
     await transaction.execute(`DELETE FROM ${tableName} WHERE user_id = ?`, [
       userId,
     ]);
   }
+  return rows.map(row => ({ imagePath: row.image_path as string | null }));
 }

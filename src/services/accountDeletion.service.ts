@@ -44,14 +44,10 @@ export function createAccountDeletionService(
   }
 
   async function wipeLocalData(userId: string): Promise<void> {
-    const imageOwners = [
-      ...stores.benefits.getState().benefits,
-      ...stores.imports.getState().queue,
-    ];
     // The session row holds the pending flag, so a crash before its deletion repeats the wipe.
     await deleteSettings(context, userId);
     await updateDeviceSettings(context, { lastSignInMethod: null });
-    await database.runTransaction(transaction =>
+    const imageOwners = await database.runTransaction(transaction =>
       deleteAccountRows(transaction, userId),
     );
     await images.releaseImages(imageOwners);
