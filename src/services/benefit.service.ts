@@ -81,11 +81,13 @@ export function createBenefitService(
     originalId: string,
     details: BenefitDetails,
   ): Promise<void> {
-    const original = await readBenefit(
-      database,
-      getSignedInAccount(stores).userId,
-      originalId,
-    );
+    const [original] = await images.omitMissingImages([
+      await readBenefit(
+        database,
+        getSignedInAccount(stores).userId,
+        originalId,
+      ),
+    ]);
     const copy = {
       ...buildBenefit(original, details),
       balance: original.balance,

@@ -73,7 +73,7 @@ export function createServices(adapters: Adapters) {
       sweep,
     }),
     authentication,
-    backup: createBackupService(context),
+    backup: createBackupService(context, { images }),
     balances: createBalanceService(context, { benefits }),
     benefits,
     imports,

@@ -1,6 +1,7 @@
 import { selectUnreferencedImages } from '../database/image.repository';
 import { getImageExtension } from '../domain/imports/imageExtensions';
 import { IMAGE_BYTE_LIMIT, ImportError } from '../domain/imports/limits';
+import type { Benefit } from '../types/benefit.types';
 import type { IncomingFile } from '../types/import.types';
 import type { ServiceContext } from './context';
 
@@ -42,6 +43,16 @@ export function createImageService({ adapters, database }: ServiceContext) {
     await deleteUnreferencedImages(await imageStorage.listFileNames());
   }
 
+  /** Returns benefits without their references to files that no longer exist. */
+  async function omitMissingImages(benefits: Benefit[]): Promise<Benefit[]> {
+    const fileNames = new Set(await imageStorage.listFileNames());
+    return benefits.map(benefit =>
+      benefit.imagePath === null || fileNames.has(benefit.imagePath)
+        ? benefit
+        : { ...benefit, imagePath: null, imageAspectRatio: null },
+    );
+  }
+
   async function storeIncomingImage({ uri, mimeType }: IncomingFile) {
     if (mimeType !== null && !mimeType.startsWith('image/')) {
       throw new ImportError('unsupportedType');
@@ -65,6 +76,7 @@ export function createImageService({ adapters, database }: ServiceContext) {
     generateFileName,
     releaseImages,
     deleteOrphanedImages,
+    omitMissingImages,
     storeIncomingImage,
   };
 }

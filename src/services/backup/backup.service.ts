@@ -7,8 +7,8 @@ import {
   serializeManifest,
 } from '../../domain/backup/manifest';
 import type { WritableFile } from '../../types/adapters.types';
-import type { Benefit } from '../../types/benefit.types';
 import type { ServiceContext } from '../context';
+import type { ImageService } from '../image.service';
 import { createZipWriter } from './zipWriter';
 
 export interface Progress {
@@ -18,26 +18,20 @@ export interface Progress {
 
 export type ProgressListener = (progress: Progress) => void;
 
-export function createBackupService({ adapters, stores }: ServiceContext) {
+export function createBackupService(
+  { adapters, stores }: ServiceContext,
+  { images }: { images: ImageService },
+) {
   const { backupFiles, imageStorage } = adapters;
-
-  /** A missing image file must not keep its benefit, or the others, out of the backup. */
-  async function getExportableBenefits(): Promise<Benefit[]> {
-    const fileNames = new Set(await imageStorage.listFileNames());
-    return stores.benefits
-      .getState()
-      .benefits.map(benefit =>
-        benefit.imagePath === null || fileNames.has(benefit.imagePath)
-          ? benefit
-          : { ...benefit, imagePath: null, imageAspectRatio: null },
-      );
-  }
 
   async function writeBackup(
     file: WritableFile,
     onProgress: ProgressListener,
   ): Promise<void> {
-    const benefits = await getExportableBenefits();
+    // A missing image file must not keep its benefit, or the others, out of the backup.
+    const benefits = await images.omitMissingImages(
+      stores.benefits.getState().benefits,
+    );
     const manifest = strToU8(serializeManifest(benefits));
     if (manifest.length > MAX_MANIFEST_BYTES) {
       throw new BackupError('tooLarge');
