@@ -40,7 +40,13 @@ async function readEndRecord(file: ReadableFile) {
   const length = Math.min(file.byteCount, END_RECORD_BYTES + MAX_COMMENT_BYTES);
   const { view } = await readRange(file, file.byteCount - length, length);
   for (let offset = length - END_RECORD_BYTES; offset >= 0; offset--) {
-    if (view.getUint32(offset, true) === END_RECORD_SIGNATURE) {
+    // Image bytes can contain the signature; only the real record's comment ends the file.
+    const commentEnd =
+      offset + END_RECORD_BYTES + view.getUint16(offset + 20, true);
+    if (
+      view.getUint32(offset, true) === END_RECORD_SIGNATURE &&
+      commentEnd === length
+    ) {
       return {
         entryCount: view.getUint16(offset + 10, true),
         directoryByteCount: view.getUint32(offset + 12, true),
