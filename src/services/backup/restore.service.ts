@@ -19,7 +19,7 @@ import type { ImageService } from '../image.service';
 import { getSignedInAccount } from '../stores';
 import type { SweepService } from '../sweep.service';
 import type { ProgressListener } from './backup.service';
-import { readZipDirectory, readZipEntry } from './zipReader';
+import { readZipDirectory, readZipEntry, type ZipEntry } from './zipReader';
 
 interface RestoreResult {
   addedCount: number;
@@ -39,16 +39,28 @@ async function openBackup(file: ReadableFile) {
     throw new BackupError('notBackup');
   }
   const manifest = await readZipEntry(file, manifestEntry, MAX_MANIFEST_BYTES);
+  const benefits = parseManifest(strFromU8(manifest));
+
+  function getImageEntry(entryName: string): ZipEntry {
+    const entry = entries.get(entryName);
+    if (!entry) {
+      throw new BackupError('damaged');
+    }
+    return entry;
+  }
+
+  // Compressed or shared entries can expand far beyond the size of the file.
+  const totalImageBytes = benefits
+    .flatMap(({ imagePath }) => imagePath ?? [])
+    .reduce((sum, entryName) => sum + getImageEntry(entryName).byteCount, 0);
+  if (totalImageBytes > MAX_BACKUP_BYTES) {
+    throw new BackupError('tooLarge');
+  }
 
   return {
-    benefits: parseManifest(strFromU8(manifest)),
-    readImage(entryName: string): Promise<Uint8Array> {
-      const entry = entries.get(entryName);
-      if (!entry) {
-        throw new BackupError('damaged');
-      }
-      return readZipEntry(file, entry, IMAGE_BYTE_LIMIT);
-    },
+    benefits,
+    readImage: (entryName: string) =>
+      readZipEntry(file, getImageEntry(entryName), IMAGE_BYTE_LIMIT - 1),
   };
 }
 

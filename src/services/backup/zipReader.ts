@@ -124,7 +124,7 @@ export async function readZipEntry(
   const bytes = entry.isDeflated
     ? inflateEntry(stored.bytes, entry)
     : stored.bytes;
-  if (CRC32.buf(bytes) !== entry.checksum) {
+  if (bytes.length !== entry.byteCount || CRC32.buf(bytes) !== entry.checksum) {
     throw new BackupError('damaged');
   }
   return bytes;
