@@ -56,7 +56,8 @@ export function createBackupService(
       await writeBackup(file, onProgress);
       return await file.saveWithDialog();
     } finally {
-      await backupFiles.deleteTemporaryFiles();
+      // A failed cleanup must not replace the result; the next launch repeats it.
+      await Promise.allSettled([backupFiles.deleteTemporaryFiles()]);
     }
   }
 

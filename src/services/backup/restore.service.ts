@@ -126,7 +126,8 @@ export function createRestoreService(
         ? await restoreFile(result.file, onProgress)
         : null;
     } finally {
-      await backupFiles.deleteTemporaryFiles();
+      // A failed cleanup must not replace the result; the next launch repeats it.
+      await Promise.allSettled([backupFiles.deleteTemporaryFiles()]);
     }
   }
 
