@@ -116,3 +116,20 @@ export function getNotificationTimes(adapters: FakeAdapters): string[] {
     formatLocalTime(fireAt),
   );
 }
+
+export async function saveBackupBytes(
+  services: Services,
+  adapters: FakeAdapters,
+): Promise<Uint8Array> {
+  await services.backup.saveBackup(() => {});
+  return adapters.backupFiles.savedFiles.pop()!.bytes;
+}
+
+export function restoreBackupBytes(
+  services: Services,
+  adapters: FakeAdapters,
+  bytes: Uint8Array,
+) {
+  adapters.backupFiles.queuePickedFile(bytes);
+  return services.restore.restoreBackup(() => {});
+}
