@@ -6,9 +6,14 @@ import type {
   SqlValue,
 } from '../../src/types/adapters.types';
 
+// "SELECT * FROM session" or "PRAGMA user_version"
+const SQL_READ = /^(SELECT|PRAGMA user_version$)/;
+
 interface FakeDatabase extends DatabaseConnection {
   /** Every statement received, including the failed ones. */
   executedSql: string[];
+  /** Counts the queries in executedSql. */
+  countReads(): number;
   /** Like a new process, rolls back an open transaction and resets connection PRAGMAs. */
   openConnection(): Promise<DatabaseConnection>;
   failStatements(pattern: RegExp, error?: Error): void;
@@ -53,6 +58,7 @@ export function createFakeDatabase(): FakeDatabase {
 
   const fake: FakeDatabase = {
     executedSql: [],
+    countReads: () => fake.executedSql.filter(sql => SQL_READ.test(sql)).length,
     async execute(sql, parameters = []) {
       const database = await getDatabase();
       fake.executedSql.push(sql);

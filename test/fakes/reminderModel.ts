@@ -1,0 +1,38 @@
+import type { BenefitDetails } from '../../src/types/benefit.types';
+
+interface ModelBenefit extends BenefitDetails {
+  id: string;
+  isUsed: boolean;
+}
+
+/** What the user has done, as an oracle that shares no code with the reminder rules. */
+interface ReminderModel {
+  now: Date;
+  isPermitted: boolean;
+  /** null while signed out. */
+  account: { benefits: ModelBenefit[]; reminderTime: string } | null;
+}
+
+function describeExpiry(offsetDays: number): string {
+  return ['today', 'in 1 day'][offsetDays] ?? `in ${offsetDays} days`;
+}
+
+/** Returns every future reminder, soonest first. */
+export function predictReminders({ account, now }: ReminderModel) {
+  if (account === null) {
+    return [];
+  }
+  const [hours, minutes] = account.reminderTime.split(':').map(Number);
+  return account.benefits
+    .filter(benefit => !benefit.isUsed)
+    .flatMap(({ id, title, place, expiresOn, offsets }) => {
+      const [year, month, day] = expiresOn.split('-').map(Number);
+      return offsets.map(offsetDays => ({
+        benefitId: id,
+        fireAt: new Date(year, month - 1, day - offsetDays, hours, minutes),
+        body: `${title} at ${place} expires ${describeExpiry(offsetDays)}`,
+      }));
+    })
+    .filter(({ fireAt }) => fireAt > now)
+    .sort((first, second) => Number(first.fireAt) - Number(second.fireAt));
+}
