@@ -4,7 +4,6 @@ from app.auth.email_code_statements import DELETE_EXPIRED_CODES
 from app.models import EmailCodeRecord
 from tests.support.api import (
     EMAIL,
-    OTHER_EMAIL,
     post_code_request,
     request_code,
     verify_code,
