@@ -10,7 +10,7 @@ from tests.support.api import (
     sign_in_with_apple,
     sign_in_with_email,
 )
-from tests.support.apple_server import AUTHORIZATION_CODE, CLIENT_SECRET_KEY
+from tests.support.apple_server import AUTHORIZATION_CODE, CLIENT_SECRET_KEY, SECOND_CLIENT_ID
 from tests.support.database import list_emails
 
 CLIENT_CREDENTIALS = {"client_id": "com.example.tillday", "client_secret": ANY}
@@ -36,6 +36,14 @@ async def test_deletion_revokes_refresh_token(client, apple, session_token):
     assert apple.revocation_requests == [
         {"token": "apple-refresh-token", "token_type_hint": "refresh_token", **CLIENT_CREDENTIALS}
     ]
+
+
+async def test_code_of_second_client_is_revoked_with_that_client(client, apple, session_token):
+    apple.code_client_id = SECOND_CLIENT_ID
+
+    await delete_account(client, session_token, AUTHORIZATION_CODE)
+
+    assert apple.revocation_requests[0]["client_id"] == "com.example.tillday.web"
 
 
 async def test_client_secret_is_signed_with_team_key(client, apple, session_token):

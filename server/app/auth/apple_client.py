@@ -3,12 +3,13 @@
 import asyncio
 import hashlib
 import logging
+from contextlib import suppress
 from datetime import UTC, datetime, timedelta
 from typing import Protocol
 
 import jwt
 from authlib.common.errors import AuthlibBaseError
-from authlib.integrations.httpx_client import AsyncOAuth2Client
+from authlib.integrations.httpx_client import AsyncOAuth2Client, OAuthError
 from authlib.oidc.core import IDToken
 
 from app.auth.apple_identity import AppleIdentity, get_verified_email
@@ -53,7 +54,7 @@ class HttpAppleClient:
     async def revoke_tokens(self, authorization_code: str, subject: str) -> None:
         try:
             async with asyncio.timeout(self._settings.timeout_seconds):
-                await self._exchange_and_revoke(authorization_code, subject)
+                await self._revoke_with_matching_client(authorization_code, subject)
         except Exception as error:
             # The account is already deleted. The error's message can quote a token.
             logger.error("Apple token revocation failed (%s)", type(error).__name__)
@@ -79,8 +80,17 @@ class HttpAppleClient:
             raise InvalidIdentityTokenError
         return AppleIdentity(claims["sub"], get_verified_email(claims))
 
-    async def _exchange_and_revoke(self, authorization_code: str, subject: str) -> None:
-        client_id = self._settings.client_ids[0]
+    async def _revoke_with_matching_client(self, authorization_code: str, subject: str) -> None:
+        """Apple accepts a code only from its client: the bundle ID or Android's Services ID."""
+        *earlier_client_ids, last_client_id = self._settings.client_ids
+        for client_id in earlier_client_ids:
+            with suppress(OAuthError):
+                return await self._exchange_and_revoke(client_id, authorization_code, subject)
+        return await self._exchange_and_revoke(last_client_id, authorization_code, subject)
+
+    async def _exchange_and_revoke(
+        self, client_id: str, authorization_code: str, subject: str
+    ) -> None:
         async with AsyncOAuth2Client(
             client_id,
             self._create_client_secret(client_id),

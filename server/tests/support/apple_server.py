@@ -37,6 +37,7 @@ class AppleServer:
         self.port = None
         self.published_key_ids = ["key-1"]
         self.key_request_count = 0
+        self.code_client_id = CLIENT_ID
         self.token_requests = []
         self.revocation_requests = []
         self.next_response_by_path = {}
@@ -90,7 +91,7 @@ class AppleServer:
     async def handle_token(self, request):
         form = dict(await request.post())
         self.token_requests.append(form)
-        if form["code"] != AUTHORIZATION_CODE:
+        if (form["code"], form["client_id"]) != (AUTHORIZATION_CODE, self.code_client_id):
             return web.json_response({"error": "invalid_grant"}, status=400)
         return web.json_response(
             {
