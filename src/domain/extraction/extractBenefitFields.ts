@@ -59,11 +59,7 @@ export function extractBenefitFields(
     today,
   );
   const code = selectCode(parsed, dates);
-  const isCoupon = isCouponText(
-    parsed,
-    code !== undefined,
-    expiry !== undefined,
-  );
+  const isCoupon = isCouponText(parsed, code, expiry);
 
   const result: ExtractionResult = {
     confidence: { expiresOn: isCoupon ? confidence : 0 },

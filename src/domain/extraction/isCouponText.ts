@@ -1,5 +1,7 @@
+import type { LabelKind } from './data/labels';
 import type { ParsedText } from './text/parseText';
 import { joinPatterns } from './text/patterns';
+import type { Span } from './text/spans';
 
 const COUPON_WORD = joinPatterns(
   // "교환권". A receipt's "쿠폰할인 -1,000" is a coupon that has been spent.
@@ -19,36 +21,38 @@ const OTHER_MESSAGE = joinPatterns(
   // A sign-in code: "인증번호 [730194]"
   /인증 ?(?:번호|코드)\D{0,6}\d{4,8}(?![ -]?\d)|본인 ?(?:확인|인증)|\b(?:verification|sign-?in|log-?in|one-time|authentication|confirmation|reset|2fa) (?:pass)?code|\bsecurity code is|\byour \w+ code is:? \d{4,8}\b|\b(?:otp|passcode)\b|\b(?:never|not|don't) share/,
   // A payment or bill: "일시불"
-  /일시불|승인 ?(?:번호|취소)|영수증|청구 ?금액|납부|[입출]금|자동 ?이체|결제 ?예정|\b(?:subtotal|(?:amount|payment|balance|total) due|is due|your bill|statement|invoice|direct debit|was charged|auto-?renew)/,
+  /일시불|승인 ?(?:번호|취소)|영수증|청구 ?금액|납부|[입출]금|자동 ?이체|결제 ?예정|\b(?:subtotal|(?:amount|payment|balance|total) due|is due|your bill|statement|invoice|direct debit|was charged|auto-?renew|renews|renewal|payment method|overdue|trial (?:ends|expires)|parking session)/,
   // A delivery: "운송장"
   /송장|택배|배송 ?(?:완료|출발|예정)|\b(?:tracking|has shipped|out for delivery|your (?:parcel|package)|ready for (?:pickup|collection))\b/,
   // An appointment, a trip or a document: "boarding pass"
   /진료|검진|탑승|승차권|예약 ?(?:번호|일시|이? ?확정)|면허|여권|인증서|비밀번호|\b(?:appointment|boarding|reservation|check-in|booking (?:ref|confirm)|passport|licen[cs]e|password|policy (?:no|number)|(?:insurance|warranty|subscription|registration) (?:expires|will expire)|prescription is)/,
 );
 
+function hasLabel({ lines }: ParsedText, kinds: LabelKind[]): boolean {
+  return lines.some(({ labels }) =>
+    labels.some(({ kind }) => kinds.includes(kind)),
+  );
+}
+
 /** Receipts, deliveries and sign-in codes also hold numbers, dates and shop names. */
 export function isCouponText(
-  { maskedText, segments, chains }: ParsedText,
-  hasCode: boolean,
-  hasExpiry: boolean,
+  parsed: ParsedText,
+  code?: Span,
+  expiry?: Span,
 ): boolean {
-  const labelKinds = segments.map(({ kind }) => kind);
-  const hasExpiryLabel =
-    labelKinds.includes('expiry') || labelKinds.includes('updatedExpiry');
+  const hasExpiryLabel = hasLabel(parsed, ['expiry', 'updatedExpiry']);
   const hasCouponLayout =
-    hasExpiryLabel &&
-    hasExpiry &&
-    (labelKinds.includes('title') || labelKinds.includes('code'));
-  if (hasCouponLayout || COUPON_WORD.test(maskedText)) {
+    hasExpiryLabel && expiry && hasLabel(parsed, ['title', 'code']);
+  if (hasCouponLayout || COUPON_WORD.test(parsed.maskedText)) {
     return true;
   }
-  if (OTHER_MESSAGE.test(maskedText)) {
+  if (OTHER_MESSAGE.test(parsed.maskedText)) {
     return false;
   }
   return (
-    hasCode ||
-    (hasExpiry && chains.length > 0) ||
     hasExpiryLabel ||
-    OFFER_WORD.test(maskedText)
+    code !== undefined ||
+    (expiry !== undefined && parsed.chains.length > 0) ||
+    OFFER_WORD.test(parsed.maskedText)
   );
 }

@@ -39,7 +39,7 @@ const CODE_CUE =
   /(?<!(?:zip|post|postal|area|qr|dress|error|sort|tracking|booking|confirmation|security|style|item|product) )\b(?:promo|bar|e)?code\b|\b(?:register|checkout|till|counter|cashier):|(?<!상품 ?|QR ?)코드/gi;
 // "coupon #" or "Enter", which also precede ordinary capitalized words
 const WEAK_CODE_CUE =
-  /\b(?:[Cc]oupon|[Vv]oucher|[Pp]romo|[Cc]ertificate|[Uu]se|[Ee]nter|[Aa]pply|[Qq]uote|[Mm]ention|COUPON(?= ?#))\b(?!\n)|(?:쿠폰|(?<![가-힣] ?)번호)(?=[^\n]{0,16}\d)/g;
+  /\b(?:[Cc]oupon|[Vv]oucher|[Pp]romo|[Cc]ertificate|[Uu]se|[Ee]nter|[Aa]pply|[Qq]uote(?: ref(?:erence)?)?|[Mm]ention|COUPON(?= ?#))\b(?!\n)|\boff [a-z ]{0,24}:|(?:쿠폰|(?<![가-힣] ?)번호)(?=[^\n]{0,16}\d)/g;
 // "SAVE20 at checkout" or "[WELCOME] 입력"
 const CODE_BEFORE_CUE =
   /(?<![\w-])([A-Z][A-Z\d-]{3,30})["'”’\])]?(?: at (?:the )?checkout|[을를]? ?(?:입력|등록))/;
@@ -59,7 +59,7 @@ const NON_CODE_NUMBER = joinPatterns(
 );
 // "Order #" or "문의 " before a number
 const OTHER_NUMBER_CUE =
-  /(?:\b(?:order|ref|reference|invoice|receipt|tracking|account|acct|member(?:ship)?|loyalty|clubcard|ticket|case|trans(?:action)?|booking|confirmation|call|phone|tel|abn|vat|sku|isbn|company|policy|registered in [a-z &]{4,18})(?: (?:no|number|id|is|us|on|at)){0,2}|(?:주문|예약|승인|송장|회원|멤버십|접수|계좌|은행|문의|전화|거부|센터)(?: ?번호)?[은는]?)[ \t:.#([]{0,4}$/i;
+  /(?:\b(?:order|ref|reference|invoice|receipt|tracking|account|acct|member(?:ship)?|loyalty|clubcard|ticket|case|trans(?:action)?|booking|confirmation|call|phone|tel|abn|vat|sku|isbn|meeting|company|policy|registered in [a-z &]{4,18})(?: (?:no|number|id|is|us|on|at)){0,2}|(?:주문|예약|승인|송장|회원|멤버십|접수|계좌|은행|문의|전화|거부|센터)(?: ?번호)?[은는]?)[ \t:.#([]{0,4}$/i;
 
 function findLabelledCodes(parsed: ParsedText, kind: LabelKind): Span[] {
   return selectAll(getSegments(parsed, kind), ({ start, end }) =>

@@ -9,6 +9,7 @@ export type LabelKind =
   | 'registrationDeadline'
   | 'promotionPeriod'
   | 'issueDate'
+  | 'messageDate'
   | 'otherDate'
   | 'sender'
   | 'subject'
@@ -25,7 +26,7 @@ interface LabelGroup {
 export const LABELS: Record<LabelKind, LabelGroup> = {
   title: {
     distinct: `상품명, 쿠폰명, 제품명, 품목명, 경품명, 메뉴명, 선물명, 혜택명, 교환권명,
-      상품권명, 이용권명, 티켓명, 쿠폰 이름, 상품 이름, product name, item name`,
+      상품권명, 이용권명, 티켓명, 바우처명, 쿠폰 이름, 상품 이름, product name, item name`,
     common: `상품, 쿠폰, 품명, 품목, 경품, 선물, 메뉴, 혜택, 권종, 이용권, 교환 상품,
       당첨 상품, 당첨 경품, 지급 상품, 구매 상품, 주문 상품, 증정 상품, 증정품, 받은 선물,
       발급 쿠폰, 지급 쿠폰, 쿠폰 내용, 쿠폰 혜택, 혜택 내용, 할인 혜택, 할인 내용, 쿠폰 종류,
@@ -47,9 +48,9 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
       상품권 코드, 관람권 번호, 예매권 번호, 이용권 번호, 이용권 코드, 입장권 번호, 티켓 번호,
       할인 번호, 할인권 번호, 할인 코드, 프로모션 코드, 프로모 코드, 기프트 코드, 기프티콘 번호,
       기프트카드 번호, 선물 번호, 선물 코드, 등록 코드, 이벤트 코드, 바우처 번호, 바우처 코드,
-      리딤 코드, 난수 번호, 쿠폰 No, 쿠폰 핀번호, 쿠폰 인증번호,
+      리딤 코드, 난수 번호, 쿠폰 No, 쿠폰 ID, 쿠폰 핀번호, 쿠폰 인증번호,
       coupon number, coupon no, coupon code, voucher number, voucher no, voucher code,
-      voucher id, coupon id, promo code, promotion code, promotional code, discount code, offer code,
+      voucher id, voucher ref, voucher reference, coupon id, promo code, promotion code, promotional code, discount code, offer code,
       claim code, gift code, redemption code, redeem code, reward code, reward number,
       gift card number, gift card no, gift card code, egift card number, certificate number,
       certificate no, certificate code, barcode number`,
@@ -102,13 +103,14 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
       수신일, 지급일, 받은 날짜, 보낸 날짜, 받은 날, 선물 받은 날, 선물 주문일,
       issue date, date of issue, date issued, issued on, purchase date, date of purchase,
       purchased on, order date, ordered on`,
-    common: '날짜, 발행, 발급, issued, purchased, sent, date, received',
+    common: '발행, 발급, issued, purchased, received',
   },
+  messageDate: { common: '날짜, sent, date' },
   otherDate: {
     distinct: `기존 유효 기간, 이전 유효 기간, 변경 전 유효 기간, 연장 전 유효 기간, 기존 만료일,
       유효 기간 연장, 연장 기한, 연장 가능 기간, 연장 가능 기한, 연장 신청 기한, 환불 기한, 환불 기간, 환불 청구 기한, 취소 기한,
       납부 기한, 응모 기간, 참여 기간, 신청 기간, 판매 기간, 발급 기간, 다운로드 기간, 적립 기간,
-      당첨자 발표, 발표일, 사용 일시, 교환 일시, 유통 기한, 소비 기한,
+      당첨자 발표, 발표일, 등록일, 사용 일시, 교환 일시, 유통 기한, 소비 기한,
       original expiry, original expiry date, previous expiry, previous expiry date, old expiry, original expiration date`,
     common:
       '변경 전, 연장 전, 시작일, 일시, 휴무일, 제외일, 제외 기간, start date, event date, blackout dates, member since',
@@ -142,7 +144,7 @@ export const QUALIFIED_LABELS: [RegExp, LabelKind][] = [
     'expiry',
   ],
   [/(?:기간|기한)$/, 'promotionPeriod'],
-  [/(?:상품|경품|품목|기념품|사은품|답례품)$/, 'title'],
+  [/(?:상품|경품|품목|기념품|사은품|답례품)명?$|권명$/, 'title'],
   [/(?:매장|점포|지점|시설|장소|극장|브랜드)$/, 'place'],
   [/(?:권|쿠폰|교환) ?(?:번호|코드)$/, 'code'],
 ];

@@ -33,6 +33,14 @@ export const EXPIRY_AFTER = joinPatterns(
 export const COUPON_SUBJECT =
   /(?:쿠폰|코드|[환품인]권)[은는의]|\b(?:code|coupon|voucher)\b/i;
 
+// "820P는" or "Your points expire"
+export const POINTS_SUBJECT =
+  /(?:포인트|마일리지|적립금|\d ?P|\b(?:[Pp]oints|[Mm]iles|[Ss]tars|status|tier)\b)(?!.*(?:쿠폰|권|coupon|voucher|reward|offer))/;
+
+// "expired" before a date or "만료되었습니다" after it; a line feed stands for the date
+export const PAST_EXPIRY =
+  /\b(?:expired|ended)\n|\n.{0,4}(?:만료|소멸|종료)(?:되었|됐|되어|된 )/i;
+
 // "now through", "Offer ends" or "(~"
 export const DEADLINE_BEFORE =
   /(?:\b(?:until|till?|through|thru|ends?|ending|by|before|deadline|no later than|past|last day)|~)$/i;
@@ -67,6 +75,8 @@ export const OTHER_SUBJECT_BEFORE = joinPatterns(
   /\b(?:ships?|shipped|arrives?|delivered|(?<!free )delivery|depart\w*|(?:for|on) (?:travel|stays?|flights)|travel|fly|stay|earn(?:ed)?|pay|reply|respond)(?: (?:by|before|until|through|thru|between|from|completed by))?$/,
   // "Not valid", "originally expired"
   /\b(?:not (?:valid|available)|exclud\w+|except|blackout\b.{0,12}|(?:was|originally|previously)(?: (?:due|set) to)? expir\w+|(?:trial|membership|subscription|plan|policy) (?:ends|expires))(?: from| between)?$/,
+  // "Visa ending in 2208 (exp"
+  /\bending (?:in )?\d{4}\W{1,3}exp\w*$/,
   // "기간 연장 신청은"
   /(?:연장|환불|취소|반품|응모|추첨|발표|납부|입금|접수|점검|배송지|기존|변경 ?전)(?![^,]{0,6}(?:불가|되어|되었|된|완료))[^,]{0,14}$/,
 );

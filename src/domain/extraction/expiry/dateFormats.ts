@@ -20,12 +20,6 @@ const FULL_YEAR_FORMATS: DateFormat[] = [
     parse: parseYearFirst,
   },
   {
-    // "2027넨 03원 05일": the layout identifies a date whose units are misread
-    pattern:
-      /(20\d\d)(?<!\d{5}) ?[^\d\s.,/-] ?(\d\d) ?[^\d\s.,/-] ?(\d\d)(?!\d)일?/g,
-    parse: parseYearFirst,
-  },
-  {
     // "03/25/2027" or "25.03.2027"
     pattern:
       /(?=\d)(?<!\d)(\d\d?) ?[./-] ?(\d\d?) ?[./-] ?(20\d\d)(?!\d|[./]\d)/g,
@@ -82,6 +76,19 @@ const KOREAN_FORMATS: DateFormat[] = [
     pattern:
       /(?=\d)(?<!\d)(?:((?:20)?\d\d)(?: ?[년넌]\s?|(?<=20\d\d)\S? ))?(\d\d?) ?[월윌웜웰]\s?(\d\d?)(?: ?[일밀익알]|(?![\d,.]| ?[%만천원개장잔주]))/g,
     parse: parseYearFirst,
+  },
+  {
+    // "2027넨 03원 05일": the layout identifies a date whose units are misread
+    pattern:
+      /(20\d\d)(?<!\d{5}) ?[^\d\s.,/-] ?(\d\d) ?[^\d\s.,/-] ?(\d\d)(?!\d)일?/g,
+    parse: parseYearFirst,
+  },
+  {
+    // "내년 3월 31일"
+    pattern: /내년 (\d\d?)월 ?(?:(\d\d?)일|말일?|(?=까지))/g,
+    parse: ([month, day], { currentYear }) => [
+      createParts(String(currentYear + 1), month, day),
+    ],
   },
   {
     // "2027년 2월 말", "3월 한 달" or "3월까지"
@@ -153,9 +160,12 @@ const PERIOD_END_FORMATS: DateFormat[] = [
 
 /** Every match of a group contains its `marker`, so a text without one skips the group. */
 export const DATE_FORMAT_GROUPS = [
-  { marker: /20\d\d/, formats: FULL_YEAR_FORMATS },
-  { marker: /\d(?<!\d{3}) ?[./-] ?\d/, formats: SHORT_FORMATS },
-  { marker: /\d ?[월윌웜웰]/, formats: KOREAN_FORMATS },
+  { marker: /20\d\d(?!년)/, formats: FULL_YEAR_FORMATS },
+  {
+    marker: /\d ?[./-] ?\d\d?(?!\d)(?<!20\d\d[./-]\d\d?(?:[./-]\d\d?)?)/,
+    formats: SHORT_FORMATS,
+  },
+  { marker: /\d ?[년월윌웜웰일]/, formats: KOREAN_FORMATS },
   { marker: new RegExp(MONTH, 'i'), formats: MONTH_NAME_FORMATS },
   { marker: /[달말]|[금당]월|end of/i, formats: PERIOD_END_FORMATS },
 ];

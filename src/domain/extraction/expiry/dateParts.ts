@@ -13,6 +13,7 @@ export interface FormatContext {
   isKorean: boolean;
   /** On a payment card, "09/29" is a month and a year. */
   isPaymentCard: boolean;
+  currentYear: number;
   currentMonth: number;
 }
 

@@ -3,7 +3,7 @@ import type { TextRange } from '../../../types/extraction.types';
 import type { ParsedText } from '../text/parseText';
 import { findMatches, selectAll } from '../text/patterns';
 import { getTextBefore, removeOverlaps } from '../text/spans';
-import { getMonthNumber, parseWeekday } from './calendar';
+import { getMonthNumber, getYearNumber, parseWeekday } from './calendar';
 import { DATE_FORMAT_GROUPS } from './dateFormats';
 import type { DateParts, FormatContext } from './dateParts';
 
@@ -99,6 +99,7 @@ export function findDateTokens(
   const context = {
     isKorean,
     isPaymentCard: !isKorean && PAYMENT_CARD.test(text),
+    currentYear: getYearNumber(today),
     currentMonth: getMonthNumber(today),
   };
   const tokens = matchDateFormats(text, context).map(match =>

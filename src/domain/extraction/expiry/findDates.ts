@@ -48,10 +48,20 @@ function inferDate(
 }
 
 /** "25/03/2027" proves that the other dates of its text are day-first. */
-function findProvenOrder(tokens: DateToken[]): DateParts['order'] {
-  const orders = selectAll(tokens, ({ readings, needsCue }) => {
+function findProvenOrder(
+  text: string,
+  tokens: DateToken[],
+): DateParts['order'] {
+  const certainTokens = tokens.filter(
+    (token, index) =>
+      token.readings.length > 1 &&
+      (!token.needsCue ||
+        isDateRange(text, token, tokens[index + 1]) ||
+        isDateRange(text, tokens[index - 1], token)),
+  );
+  const orders = selectAll(certainTokens, ({ readings }) => {
     const possibleReadings = readings.filter(({ month }) => month <= 12);
-    return !needsCue && possibleReadings.length === 1
+    return possibleReadings.length === 1
       ? possibleReadings[0].order
       : undefined;
   });
@@ -94,7 +104,7 @@ export function findDates(
   today: CalendarDate,
 ): DateMention[] {
   const tokens = findDateTokens(parsed, today);
-  const provenOrder = findProvenOrder(tokens);
+  const provenOrder = findProvenOrder(parsed.maskedText, tokens);
   const mentions: DateMention[] = [];
   let issueDate: CalendarDate | undefined;
   tokens.forEach((token, index) => {

@@ -17,6 +17,7 @@ export interface DateContext {
   /** True when no word or other date separates the date from its label. */
   isFirstInValue: boolean;
   needsCue: boolean;
+  hasYear: boolean;
 }
 
 const CONTEXT_LENGTH = 80;
@@ -110,5 +111,6 @@ export function getDateContext(
       from <= (segment?.start ?? 0) &&
       !LETTER.test(valuePrefix.replace(FILLER, '')),
     needsCue: token.needsCue,
+    hasYear: token.readings[0].year !== undefined,
   };
 }

@@ -1,6 +1,19 @@
 import type { LabelKind } from '../data/labels';
 import type { ParsedText } from '../text/parseText';
-import * as cues from './dateCues';
+import {
+  COUPON_SUBJECT,
+  EXPIRY_AFTER,
+  EXPIRY_BEFORE,
+  ISSUE_AFTER,
+  ISSUE_BEFORE,
+  OTHER_SUBJECT_AFTER,
+  OTHER_SUBJECT_BEFORE,
+  PAST_EXPIRY,
+  POINTS_SUBJECT,
+  START_AFTER,
+  START_BEFORE,
+  VALIDITY_BEFORE,
+} from './dateCues';
 import type { DateToken } from './findDateTokens';
 import { getDateContext, LETTER, type DateContext } from './getDateContext';
 
@@ -11,10 +24,12 @@ export type DateRole =
   | 'registrationDeadline'
   | 'deadline'
   | 'promotionEnd'
+  | 'pointsExpiry'
   | 'standalone'
   | 'unknown'
   | 'start'
   | 'issue'
+  | 'message'
   | 'unrelated';
 
 // "RE712t": a short first word is a label that was misread
@@ -29,22 +44,30 @@ function hasLabel(context: DateContext, kind: LabelKind): boolean {
   );
 }
 
+function hasExpiryCue({ before, after }: DateContext): boolean {
+  return EXPIRY_BEFORE.test(before) || EXPIRY_AFTER.test(after);
+}
+
 /** The first rule that applies gives the role. A token without a role is no date. */
 const ROLE_RULES: [DateRole, (context: DateContext) => boolean][] = [
   [
     'start',
     ({ isRangeStart, isDeadline, before, after }) =>
       isRangeStart ||
-      (!isDeadline && cues.START_AFTER.test(after)) ||
-      (!isDeadline && cues.START_BEFORE.test(before)),
+      (!isDeadline && START_AFTER.test(after)) ||
+      (!isDeadline && START_BEFORE.test(before)),
   ],
   [
     'issue',
     ({ labelKind, isFirstInValue, isDeadline, needsCue, before, after }) =>
       !isDeadline &&
       ((labelKind === 'issueDate' && isFirstInValue) ||
-        (!needsCue &&
-          (cues.ISSUE_BEFORE.test(before) || cues.ISSUE_AFTER.test(after)))),
+        (!needsCue && (ISSUE_BEFORE.test(before) || ISSUE_AFTER.test(after)))),
+  ],
+  [
+    'message',
+    ({ labelKind, isFirstInValue, isDeadline }) =>
+      labelKind === 'messageDate' && isFirstInValue && !isDeadline,
   ],
   ['updatedExpiry', context => hasLabel(context, 'updatedExpiry')],
   [
@@ -55,8 +78,11 @@ const ROLE_RULES: [DateRole, (context: DateContext) => boolean][] = [
     'unrelated',
     context =>
       (context.labelKind === 'otherDate' && context.isFirstInValue) ||
-      cues.OTHER_SUBJECT_BEFORE.test(context.before) ||
-      cues.OTHER_SUBJECT_AFTER.test(context.after),
+      OTHER_SUBJECT_BEFORE.test(context.before) ||
+      OTHER_SUBJECT_AFTER.test(context.after) ||
+      // Year inference would move a date that has passed to next year.
+      (!context.hasYear &&
+        PAST_EXPIRY.test(`${context.before}\n${context.after}`)),
   ],
   ['labelledExpiry', context => hasLabel(context, 'expiry')],
   [
@@ -65,16 +91,19 @@ const ROLE_RULES: [DateRole, (context: DateContext) => boolean][] = [
   ],
   ['promotionEnd', context => hasLabel(context, 'promotionPeriod')],
   [
+    'pointsExpiry',
+    context => POINTS_SUBJECT.test(context.before) && hasExpiryCue(context),
+  ],
+  [
     'statedExpiry',
-    ({ labelKind, isDeadline, needsCue, before, after }) =>
-      cues.EXPIRY_BEFORE.test(before) ||
-      (isDeadline && cues.COUPON_SUBJECT.test(before)) ||
-      cues.EXPIRY_AFTER.test(after) ||
-      (labelKind === 'expiry' && !needsCue),
+    context =>
+      hasExpiryCue(context) ||
+      (context.isDeadline && COUPON_SUBJECT.test(context.before)) ||
+      (context.labelKind === 'expiry' && !context.needsCue),
   ],
   [
     'deadline',
-    ({ isDeadline, before }) => isDeadline || cues.VALIDITY_BEFORE.test(before),
+    ({ isDeadline, before }) => isDeadline || VALIDITY_BEFORE.test(before),
   ],
   [
     'standalone',

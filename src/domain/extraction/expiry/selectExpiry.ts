@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../../types/benefit.types';
 import { getSegments, type ParsedText } from '../text/parseText';
-import { selectFirst } from '../text/patterns';
+import { selectAll, selectFirst } from '../text/patterns';
 import type { Span } from '../text/spans';
 import type { DateMention } from './findDates';
 import { findRelativeExpiry, type RelativeExpiry } from './findRelativeExpiry';
@@ -28,7 +28,8 @@ interface ExpiryRule {
 
 const MAX_CANDIDATE_COUNT = 4;
 const INFERRED_YEAR_CONFIDENCE = 0.5;
-const NON_EXPIRY_ROLES: DateRole[] = ['start', 'issue', 'unrelated'];
+const ANCHOR_ROLES: DateRole[] = ['issue', 'message', 'start'];
+const NON_EXPIRY_ROLES: DateRole[] = [...ANCHOR_ROLES, 'unrelated'];
 // "never expires"
 const NO_EXPIRY =
   /기[간한][은이 :]{0,3}(?:제한 ?)?없|무기한|\b(?:never|not|n['’]t) expire|\bno expir/i;
@@ -73,17 +74,18 @@ function toMention({ start, end, date }: RelativeExpiry): DateMention {
   };
 }
 
-function findPeriodFromIssue({
+function countFromStatedDate({
   parsed,
   mentions,
 }: ExpiryContext): DateMention[] {
-  const issue = selectFirst(['issue', 'start'], role =>
+  const anchor = selectFirst(ANCHOR_ROLES, role =>
     mentions.find(mention => mention.role === role && !mention.isYearInferred),
   );
-  return (issue?.dates ?? [])
-    .flatMap(
-      issueDate => findRelativeExpiry(parsed.maskedText, issueDate) ?? [],
-    )
+  // An app shows "D-29" as of the screenshot, not as of the order date beside it.
+  return selectAll(anchor?.dates ?? [], date =>
+    findRelativeExpiry(parsed.maskedText, date),
+  )
+    .filter(({ kind }) => kind === 'period' || anchor?.role === 'message')
     .map(toMention);
 }
 
@@ -97,13 +99,14 @@ function findNamedDay({
     mentions.length === 0
       ? findRelativeExpiry(parsed.maskedText, today)
       : undefined;
-  return expiry?.isNamedDay ? [toMention(expiry)] : [];
+  return expiry?.kind === 'namedDay' ? [toMention(expiry)] : [];
 }
 
 function findDeadlines(context: ExpiryContext): DateMention[] {
-  return NO_EXPIRY.test(context.parsed.text)
+  const deadlines = filterByRole(context, 'deadline');
+  return deadlines.length > 0 && NO_EXPIRY.test(context.parsed.text)
     ? []
-    : filterByRole(context, 'deadline');
+    : deadlines;
 }
 
 /** The end of a promotion counts only when the coupon has no period of its own. */
@@ -131,11 +134,15 @@ const EXPIRY_RULES: ExpiryRule[] = [
   createFirstMentionRule('updatedExpiry', 0.95),
   { confidence: 0.7, findMentions: findStackedRangeEnd },
   createFirstMentionRule('labelledExpiry', 0.95),
-  createFirstMentionRule('statedExpiry', 0.9),
+  {
+    confidence: 0.9,
+    findMentions: context => filterByRole(context, 'statedExpiry'),
+  },
   createFirstMentionRule('registrationDeadline', 0.8),
-  { confidence: 0.7, findMentions: findPeriodFromIssue },
+  { confidence: 0.7, findMentions: countFromStatedDate },
   { confidence: 0.7, findMentions: findDeadlines },
   { confidence: 0.6, findMentions: findPromotionEnd },
+  createFirstMentionRule('pointsExpiry', 0.6),
   { confidence: 0.6, findMentions: findStandaloneDates },
   { confidence: 0.4, findMentions: findNamedDay },
 ];

@@ -9,7 +9,7 @@ interface NamePatterns {
 // "Harbor & Pine" or "Bank of Leeds"
 const NAME = String.raw`[A-Z][\wÀ-ž'’+-]{0,20}(?:\.com|&[A-Z])?(?: (?:& |and |of |\+ )?[A-Z][\wÀ-ž'’+-]{0,20}){0,3}`;
 const BUSINESS_TYPE =
-  'Bakery|Bar|Barbers|Bistro|Books|Boutique|Brewery|Caf[eé]|Cinemas?|Deli|Diner|Grill|Gym|Hotel|Inn|Kitchen|Market|Pharmacy|Pizzeria|Restaurant|Roasters|Salon|Spa|Studio';
+  'Airlines|Airways|Bakery|Bar|Barbers|Bistro|Books|Boutique|Brewery|Caf[eé]|Cinemas?|Deli|Diner|Grill|Gym|Hotel|Inn|Kitchen|Lounge|Market|Pharmacy|Pizzeria|Restaurant|Roasters|Salon|Spa|Studio';
 
 export const KOREAN_NAME_PATTERNS: NamePatterns = {
   senders: [
@@ -61,11 +61,13 @@ export const ENGLISH_NAME_PATTERNS: NamePatterns = {
     ),
     // "A thank-you from Juniper Home"
     new RegExp(
-      String.raw`\b(?:at|from|[Ww]elcome to|joining|choosing|visiting|(?:shopping|dining) with) (${NAME})`,
+      String.raw`\b(?:at|from|(?:voucher|card|certificate) (?:for|to)|[Ww]elcome to|joining|choosing|visiting|(?:shopping|dining) with|[Ii]t['’]s(?= .{2,30}(?:${BUSINESS_TYPE}))|at the) (${NAME})`,
       'g',
     ),
   ],
   weakPhrases: [
+    // "- Wick & Wax" at the end of a message
+    new RegExp(String.raw`\s[–—-] ?(${NAME})$`, 'g'),
     // "Love, Gorman"
     new RegExp(
       String.raw`\b(?:Love|Regards|Cheers|Sincerely|(?<=[.\n]\s)Thanks),\s(${NAME})`,

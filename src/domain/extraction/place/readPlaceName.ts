@@ -5,7 +5,7 @@ import { joinPatterns } from '../text/patterns';
 import {
   findRangeAt,
   removePrefix,
-  trimSpan,
+  MASK_CHARACTER,
   truncateSpan,
   type Span,
 } from '../text/spans';
@@ -23,7 +23,9 @@ const PROGRAM_SUFFIX =
   / (?:rewards?|alerts?|offers|deals|perks|insiders?|vip|e?club|team|support|newsletter|customer \w+|e?-?gift(?: ?cards?)?|멤버십|고객센터|알림|안내|이벤트|쿠폰)$/i;
 // " 온라인몰" after a chain, as opposed to a branch such as " 역삼점"
 const SALES_CHANNEL =
-  /^ .{0,12}(?:앱|몰|매장|홈페이지|가맹점|편의점|주유소|영화관|APP)/;
+  /^ .{0,12}(?:앱|몰|[온프]라인|매장|홈페이지|가맹점|편의점|주유소|영화관|APP)/;
+// The link in "Shop: https://example.com"
+const ADDRESS = new RegExp(MASK_CHARACTER);
 // "CU"
 const LETTERS = /[A-Za-z가-힣].|.[A-Za-z가-힣]/;
 
@@ -41,7 +43,7 @@ export function readPlaceName(
 ): Span | undefined {
   const name = [REMARK, PROGRAM_SUFFIX].reduce(
     truncateSpan,
-    removePrefix(trimSpan(value), NAME_PREFIX),
+    removePrefix(truncateSpan(value, ADDRESS), NAME_PREFIX),
   );
   const chain = findRangeAt(parsed.chains, name.start);
   if (

@@ -67,7 +67,9 @@ function findEnglishChains(text: string): Span[] {
         NAME_SUFFIX.test(text.slice(end, end + CONTEXT_LENGTH))
       );
     })
-    .map(({ start, end }) => createSpan(text.slice(start, end), start));
+    .map(({ start, end }) =>
+      createSpan(text.slice(start, end).replaceAll('\n', ' '), start),
+    );
 }
 
 /** Returns each mention of a known chain, in text order. */

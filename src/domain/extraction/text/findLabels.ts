@@ -67,17 +67,22 @@ function parseLabel(
   line: string,
   { start, end, value: { kind, isDistinct } }: PhraseMatch<LabelDefinition>,
 ): Label | undefined {
-  const before = getTextBefore(line, start, CONTEXT_LENGTH);
   const after = line.slice(end, end + CONTEXT_LENGTH);
+  const colon = COLON_SUFFIX.exec(after);
+  const separator =
+    colon ??
+    COLUMN_SUFFIX.exec(after) ??
+    (isDistinct ? WORD_SUFFIX.exec(after) : null);
+  if (!separator && !isDistinct) {
+    return undefined;
+  }
+
+  const before = getTextBefore(line, start, CONTEXT_LENGTH);
   const isLineStart = LINE_PREFIX.test(before);
   const isCellStart = isLineStart || before.endsWith('\t');
-
-  const colon = COLON_SUFFIX.exec(after);
   if (colon && (isDistinct || isLineStart || FIELD_BOUNDARY.test(before))) {
     return { kind, start, end: end + colon[0].length, isHeading: true };
   }
-  const separator =
-    COLUMN_SUFFIX.exec(after) ?? (isDistinct ? WORD_SUFFIX.exec(after) : null);
   if (separator && (isDistinct || isCellStart)) {
     return {
       kind,

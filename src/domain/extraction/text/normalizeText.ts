@@ -1,3 +1,5 @@
+import { joinPatterns } from './patterns';
+
 const CHARACTER_REPLACEMENTS: [RegExp, string][] = [
   // Line breaks
   [/\r\n?|[\v\f\u0085\u2028\u2029]/, '\n'],
@@ -10,14 +12,21 @@ const CHARACTER_REPLACEMENTS: [RegExp, string][] = [
   // "〜"
   [/[\u02dc\u223c\u301c]/, '~'],
 ];
-// "\r\n" or "▶": anything but printable ASCII, a tab, a line feed or a Hangul syllable
-const SPECIAL_CHARACTER = /[^\t\n -~가-힣](?:(?<=\r)\n|[\udc00-\udfff])?/g;
 // "ＡＢ１２" and the mathematical bold letters of advertisements. NFKC applies to
 // these only, because it also rewrites "ㅋㅋ", "①" and "™", which the user reads.
-const STYLED_CHARACTER = /[\uff01-\uff5e\uffe0-\uffe6\ud835]/;
+const STYLED_CHARACTER = /[\uff01-\uff5e\uffe0-\uffe6]|\ud835[\udc00-\udfff]/;
+const SPECIAL_CHARACTER = new RegExp(
+  joinPatterns(
+    STYLED_CHARACTER,
+    ...CHARACTER_REPLACEMENTS.map(([pattern]) => pattern),
+  ),
+  'g',
+);
 // "*SAVE20*", which messengers show in bold
 const BOLD_MARKUP =
   /\*(?<![^\s(]\*)\*?([^\s*](?:[^*\n]{0,80}[^\s*-])?)\*\*?(?![\w*가-힣])/g;
+// A jamo of decomposed Hangul, or a combining accent
+const COMBINING_CHARACTER = /[\u0300-\u036f\u1100-\u11ff]/;
 // The gap in "교환처      설빙"
 const WHITESPACE_RUN = /[ \t\n]{2,}/g;
 // "1.25ㄴ", which is how Korean text recognition reads "1.25L"
@@ -62,8 +71,10 @@ function collapseWhitespace(whitespace: string): string {
  * or two line feeds. The patterns of every rule rely on that.
  */
 export function normalizeText(text: string): string {
-  const normalizedText = text
-    .normalize('NFC')
+  const composedText = COMBINING_CHARACTER.test(text)
+    ? text.normalize('NFC')
+    : text;
+  const normalizedText = composedText
     .replace(SPECIAL_CHARACTER, normalizeCharacter)
     .replace(BOLD_MARKUP, (_match, content: string) => content)
     .replace(WHITESPACE_RUN, collapseWhitespace)

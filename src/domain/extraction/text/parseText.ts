@@ -1,8 +1,8 @@
 import type { LabelKind } from '../data/labels';
-import { findChains } from './findChains';
+import { findChains, HANGUL } from './findChains';
 import { normalizeText } from './normalizeText';
 import { repairDigits } from './repairDigits';
-import { createSpan, type Span } from './spans';
+import { createSpan, MASK_CHARACTER, type Span } from './spans';
 import {
   splitLines,
   splitSegments,
@@ -23,7 +23,6 @@ export interface ParsedText {
   chains: Span[];
 }
 
-const MASK_CHARACTER = '\ufffc';
 // "https://example.com/g/4Hk2", "example.com/mom" or "@example.com"
 const ADDRESS =
   /(?:https?:\/\/|www\.)[!-~]+|\.(?:com?|net|kr|uk|au|ly|me|io|gl)\/[!-~]*|@[a-z][a-z\d-]{0,40}\.[a-z.]+/gi;
@@ -31,6 +30,9 @@ const ADDRESS =
 const MAX_LETTERS_PER_SYLLABLE = 5;
 
 function isKoreanText(text: string): boolean {
+  if (!HANGUL.test(text)) {
+    return false;
+  }
   let syllableCount = 0;
   let letterCount = 0;
   for (let index = 0; index < text.length; index++) {

@@ -18,7 +18,7 @@ const CONFUSABLES: Record<string, string> = { 1: 'i', l: 'i', 0: 'o', 5: 's' };
 
 const LATIN_1_KEYS = Array.from({ length: 256 }, (_value, code) => {
   const character = String.fromCharCode(code).toLowerCase();
-  return " .-'".includes(character)
+  return " \n.-'".includes(character)
     ? IGNORED_KEY
     : (CONFUSABLES[character] ?? character).charCodeAt(0);
 });

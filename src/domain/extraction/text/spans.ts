@@ -5,6 +5,9 @@ export interface Span extends TextRange {
   text: string;
 }
 
+/** Replaces each character of a URL or an e-mail address. */
+export const MASK_CHARACTER = '\ufffc';
+
 // "(" in "▶ (ICE)아메리카노"
 const VALUE_START = /[0-9A-Za-zÀ-ÖØ-öø-ž가-힣一-龥([$£€₩]/;
 // "%" in "할인 20% /"
@@ -20,7 +23,7 @@ export function sliceSpan(span: Span, from: number, to?: number): Span {
 }
 
 export function isBlank(span: Span): boolean {
-  return !VALUE_END.test(span.text);
+  return !VALUE_END.test(span.text) && !span.text.includes(MASK_CHARACTER);
 }
 
 /** Removes whitespace, bullets, emoji and punctuation from both ends. */
@@ -33,7 +36,7 @@ export function trimSpan(span: Span): Span {
   while (to > from && !VALUE_END.test(span.text[to - 1])) {
     to--;
   }
-  return sliceSpan(span, from, to);
+  return to - from === span.text.length ? span : sliceSpan(span, from, to);
 }
 
 /** Returns capture group 1 of the first match, or the match if it has no group. */

@@ -1,6 +1,7 @@
 import type { LabelKind } from '../data/labels';
 import { findLabels, type Label } from './findLabels';
 import {
+  createSpan,
   isBlank,
   removeOverlaps,
   sliceSpan,
@@ -31,6 +32,10 @@ const DATE_KINDS: LabelKind[] = [
 // "2027.08.30" or "10 October 2027"
 const DATE_CELL =
   /\b20\d\d ?(?:[년./,]|-\d\d?-)|[a-z,] 20\d\d\b|\b\d\d?[./]\d\d?[./]\d\d/i;
+// "2027. 10. 12." or "01 Feb 2027"
+const DATE = String.raw`\b(?:20\d\d[년./-] ?\d\d?[월./-] ?\d\d?[일.]?|\d\d?[./]\d\d?[./]\d{2,4}|(?:\d\d? [a-z]{3,9}|[a-z]{3,9} \d\d?,) 20\d\d)`;
+// The space in "한솥 2027. 10. 12.", where recognition lost a column gap
+const SPACE_BESIDE_DATE = new RegExp(` (?:(?=${DATE})|(?<=${DATE} ))`, 'gi');
 
 export function splitLines(text: Span, isKorean: boolean): Line[] {
   return splitSpan(text, '\n').map(line => ({
@@ -53,20 +58,28 @@ function getUnlabelledText(line: Line): Span {
   return sliceSpan(line, 0, line.labels[0]?.start);
 }
 
-/** Pairs a row or column of labels with the cells of the lines that follow. */
-function pairDetachedValues(labels: Label[], nextLines: Line[]): Segment[] {
+/** Pairs the labels of a table header with the row below it. */
+function pairRowValues(labels: Label[], row: Span): Segment[] {
+  const text = row.text.includes('\t')
+    ? row.text
+    : row.text.replace(SPACE_BESIDE_DATE, '\t');
+  return splitSpan(createSpan(text, row.start), '\t')
+    .slice(0, labels.length)
+    .map((cell, index) => createSegment(labels[index], cell, true));
+}
+
+/** Pairs a column of labels with the lines that follow it. */
+function pairColumnValues(labels: Label[], nextLines: Line[]): Segment[] {
   const values = nextLines.map(getUnlabelledText);
   const blankIndex = values.findIndex(isBlank);
-  const cells = values
-    .slice(0, blankIndex < 0 ? undefined : blankIndex)
-    .flatMap(value => (labels.length > 1 ? splitSpan(value, '\t') : [value]));
+  const cells = blankIndex < 0 ? values : values.slice(0, blankIndex);
   // A date is the one value that is recognizable without its label, so it
   // aligns the two columns.
   const dateLabelIndex = labels.findIndex(({ kind }) =>
     DATE_KINDS.includes(kind),
   );
   const offset =
-    labels.length > 1 && dateLabelIndex >= 0
+    dateLabelIndex >= 0
       ? cells.findIndex(cell => DATE_CELL.test(cell.text)) - dateLabelIndex
       : 0;
   return cells
@@ -75,17 +88,33 @@ function pairDetachedValues(labels: Label[], nextLines: Line[]): Segment[] {
     .map((cell, index) => createSegment(labels[index], cell, true));
 }
 
+function pairDetachedValues(
+  labels: Label[],
+  lines: Line[],
+  lineIndex: number,
+): Segment[] {
+  const value = getUnlabelledText(lines[lineIndex]);
+  const headerLabels = labels.slice(-lines[lineIndex - 1].labels.length);
+  if (labels.length === 1) {
+    return [createSegment(labels[0], value, true)];
+  }
+  return lines[lineIndex - 1].labels.length > 1
+    ? pairRowValues(headerLabels, value)
+    : pairColumnValues(
+        labels,
+        lines.slice(lineIndex, lineIndex + labels.length + MAX_COLUMN_OFFSET),
+      );
+}
+
 /** Returns the labelled values in text order. A value ends at the next label. */
 export function splitSegments(lines: Line[]): Segment[] {
   const segments: Segment[] = [];
   let pendingLabels: Label[] = [];
   lines.forEach((line, lineIndex) => {
     if (pendingLabels.length > 0 && !isBlank(getUnlabelledText(line))) {
-      const endIndex = lineIndex + pendingLabels.length + MAX_COLUMN_OFFSET;
-      pairDetachedValues(
-        pendingLabels,
-        lines.slice(lineIndex, endIndex),
-      ).forEach(segment => segments.push(segment));
+      pairDetachedValues(pendingLabels, lines, lineIndex).forEach(segment =>
+        segments.push(segment),
+      );
       pendingLabels = [];
     }
     line.labels.forEach((label, labelIndex) => {

@@ -16,13 +16,13 @@ const CONTEXT_LENGTH = 48;
 
 // " with code" after "20% off sitewide"
 const ENGLISH_OFFER_END =
-  /[.!?,;:*](?!\d)|[\n\t(|]| [–—-] |[^ -~£€’é]| (?:with (?:the |promo |voucher |discount |coupon )?code|w(?=\/)|using|use|when|if|at|until|till|through|thru|now|today|tonight|this|is|are|has|expires?|ends?|valid|before|by|from|code|just|and get|on us|to (?:use|spend)|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d+)\b/i;
+  /[.!?,;:*](?!\d|co| get\b)|[\n\t(|]| [–—-] |[^ -~£€’é]| (?:with (?:the |promo |voucher |discount |coupon )?code|w(?=\/)|using|use|when|if|at|until|till|through|thru|now|today|tonight|this|is|are|has|expires?|ends?|valid|before|by|from|code|just|and get|on us|to (?:use|spend|help|say|thank|celebrate|make|welcome)|as (?:a|our)|because|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d+)\b/i;
 
 const ENGLISH_OFFERS = [
   // "$50.00 Bookhaven gift card"
   /[$£€]\d[\d.,]{0,8} (?:[\w'’&.-]{1,20} ){0,4}?(?:e-?)?gift ?(?:card|voucher|certificate)/i,
   // "20% off every umbrella", "buy one get one free" or "free skate rental"
-  /(?:(?:[$£€]|\bRs\.? ?)\d[\d.,]{0,8} off|\b\d\d? ?% (?:off|discount)|\bsave [$£€]?\d|\bbuy (?:one|two|\d),? get|\bbogo|(?:\bhalf|\b1\/2)[- ]price|\b\d[- ]for[- ]\d|(?<!toll.|feel |is |are |-)\b(?:free|complimentary) (?!to\b|msg|returns)[a-z\d]).{0,70}/i,
+  /(?:\b(?:extra|up to) )?(?:(?:[$£€]|\bRs\.? ?)\d[\d.,]{0,8} off|\b\d\d? ?% (?:off|discount)|\bsave [$£€]?\d|\bbuy (?:one|two|any|\d)[a-z\d ]{0,24},? get|\bbogo|(?:\bhalf|\b1\/2)[- ]price|\b\d[- ]for[- ]\d|(?<!toll.|feel |is |are |-)\b(?:free|complimentary) (?!to\b|msg|returns)[a-z\d]).{0,70}(?:\nfree\b)?/i,
   // "$5 reward"
   /[$£€]\d[\d.,]{0,8} (?:[\w'’]{1,20} ){0,2}?(?:rewards?|credit|e?-?voucher|coupon|cash|bonus)\b/i,
 ];
@@ -48,31 +48,36 @@ const KOREAN_OFFER_NOUNS = [
 ];
 // "두피 클리닉 ": up to four words without a particle or verb ending
 const KOREAN_MODIFIERS =
-  /(?<![가-힣A-Za-z\d]|\d[,./])(?:(?:[가-힣A-Za-z\d+%]|[,./](?=\d)){1,12}(?<![은는을를에께면고서며게해의로도만님신한된나요다]|까지|부터|맞이|이상|[님분]이|(?:구매|주문|방문|결제| )시) ){0,4}[가-힣A-Za-z\d,]{0,12}$/;
+  /(?<![가-힣A-Za-z\d(]|\d[,./:])(?:(?:[가-힣A-Za-z\d+%]|[,./:](?=\d)|[·&]|\((?:[A-Za-z]{1,8}|[대중소]인?)\)){1,12}(?<!(?<![가마])을|[은는를에께면고서며게해의로도만님신한된나다쓴]|[세해어아에예네]요|까지|부터|맞이|이상|[님분]이|(?:구매|주문|방문|결제| )시) ){0,4}[가-힣A-Za-z\d,]{0,12}$/;
 // " 아메리카노 Tall을 보내드립니다" after the place
 const PRODUCT_AFTER_PLACE =
-  /^\]? ((?:(?![님께]|에서)[^\n.,!]){2,30}?)(?:[을를] (?:보내|드|선물|증정)| 선물이 도착)/;
+  /^\]? ((?:(?![님께]|에서)[^\n.,!]){2,30}?)(?:[을를] (?:보내|드|선물|증정)| 선물이 도착|(?<=세트|콤보|케이크|아메리카노|라떼)(?:\n|$))/;
+
+function omitGenericOffer(offer?: Span, place?: Span): Span | undefined {
+  return offer && offer.text !== place?.text && !GENERIC_NAME.test(offer.text)
+    ? offer
+    : undefined;
+}
+
+function addModifiers(text: Span, noun: RegExpExecArray): Span {
+  const before = getTextBefore(text.text, noun.index, CONTEXT_LENGTH);
+  const modifiers = KOREAN_MODIFIERS.exec(before)?.[0] ?? '';
+  return sliceSpan(
+    text,
+    noun.index - modifiers.length,
+    noun.index + noun[0].length,
+  );
+}
 
 function findKoreanOffer(text: Span, place?: Span): Span | undefined {
-  const isSpecific = (offer?: Span) =>
-    offer && offer.text !== place?.text && !GENERIC_NAME.test(offer.text);
   return (
-    QUOTED_KOREAN_OFFERS.map(pattern => matchSpan(text, pattern)).find(
-      isSpecific,
+    selectFirst(QUOTED_KOREAN_OFFERS, pattern =>
+      omitGenericOffer(matchSpan(text, pattern), place),
     ) ??
     selectFirst(KOREAN_OFFER_NOUNS, pattern =>
-      selectFirst(findMatches(pattern, text.text), noun => {
-        const modifiers =
-          KOREAN_MODIFIERS.exec(
-            getTextBefore(text.text, noun.index, CONTEXT_LENGTH),
-          )?.[0] ?? '';
-        const offer = sliceSpan(
-          text,
-          noun.index - modifiers.length,
-          noun.index + noun[0].length,
-        );
-        return isSpecific(offer) ? offer : undefined;
-      }),
+      selectFirst(findMatches(pattern, text.text), noun =>
+        omitGenericOffer(addModifiers(text, noun), place),
+      ),
     )
   );
 }

@@ -1,4 +1,4 @@
-import { DISCOUNT, PRODUCT, SPONSOR } from '../data/vocabulary';
+import { DISCOUNT, PRODUCT, SENTENCE, SPONSOR } from '../data/vocabulary';
 import type { ParsedText } from '../text/parseText';
 import { findRangeAt, type Span } from '../text/spans';
 import { findHeadings, type Heading } from './findHeadings';
@@ -23,48 +23,44 @@ const MAX_BRAND_LENGTH = 28;
 // "성주참외 1봉 7,900원"
 const PRICE_LINE = /^[^권]*\d,\d{3}원$|^[^가-힣]*(?:원[^가-힣]*)+$/;
 // "화로담 망원점" or "Fern & Kettle"
-const BRAND_NAME = /[가-힣]|^[A-Z]\S*(?: (?:[A-Z&+]\S*|and|of|the))*$/;
+const BRAND_NAME = /^(?!\[).*[가-힣]|^[A-Z]\S*(?: (?:[A-Z&+]\S*|and|of|the))*$/;
 
 /** The heading with the highest sum of weights is the title. */
-const TITLE_EVIDENCE: Record<
-  string,
-  [weight: number, applies: (heading: Heading, layout: Layout) => boolean]
-> = {
-  statesDiscount: [4, ({ text }) => DISCOUNT.test(text)],
-  namesProduct: [3, ({ text }) => PRODUCT.test(text)],
-  followsBrandLine: [
-    2,
-    (heading, { headings, brandLine }) =>
-      brandLine !== undefined &&
-      headings[headings.indexOf(heading) - 1] === brandLine,
-  ],
-  startsWithChain: [
-    2,
-    ({ start }, { parsed }) =>
-      findRangeAt(parsed.chains, start + 1) !== undefined,
-  ],
-  isPriceLine: [-2, ({ text }) => PRICE_LINE.test(text)],
-  precedesBrandLine: [
-    -4,
-    ({ start }, { brandLine }) => start < (brandLine?.start ?? 0),
-  ],
-  followsFields: [-7, ({ start }, { fieldsStart }) => start > fieldsStart],
+const TITLE_WEIGHTS = {
+  statesDiscount: 4,
+  namesProduct: 3,
+  followsBrandLine: 2,
+  startsWithChain: 2,
+  isPriceLine: -2,
+  precedesBrandLine: -4,
+  followsFields: -7,
 };
 
-function scoreHeading(heading: Heading, layout: Layout): number {
-  return Object.values(TITLE_EVIDENCE).reduce(
-    (sum, [weight, applies]) => (applies(heading, layout) ? sum + weight : sum),
-    0,
+function scoreHeading(
+  heading: Heading,
+  { parsed, headings, brandLine, fieldsStart }: Layout,
+): number {
+  const { text, start } = heading;
+  const brandDistance = brandLine
+    ? headings.indexOf(heading) - headings.indexOf(brandLine)
+    : 0;
+  return (
+    (DISCOUNT.test(text) ? TITLE_WEIGHTS.statesDiscount : 0) +
+    (PRODUCT.test(text) ? TITLE_WEIGHTS.namesProduct : 0) +
+    (brandDistance === 1 ? TITLE_WEIGHTS.followsBrandLine : 0) +
+    (findRangeAt(parsed.chains, start + 1)
+      ? TITLE_WEIGHTS.startsWithChain
+      : 0) +
+    (PRICE_LINE.test(text) ? TITLE_WEIGHTS.isPriceLine : 0) +
+    (brandDistance < 0 ? TITLE_WEIGHTS.precedesBrandLine : 0) +
+    (start > fieldsStart ? TITLE_WEIGHTS.followsFields : 0)
   );
 }
 
 function selectTitleHeading(layout: Layout): Heading | undefined {
   const products = layout.headings.filter(({ brand }) => !brand);
   const scores = products.map(heading => scoreHeading(heading, layout));
-  const bestScore = scores.reduce(
-    (best, score) => Math.max(best, score),
-    -Infinity,
-  );
+  const bestScore = Math.max(...scores);
   const best = products.filter(
     (_heading, index) => scores[index] === bestScore,
   );
@@ -82,23 +78,39 @@ function isBrandName({ text }: Span): boolean {
   return (
     text.length <= MAX_BRAND_LENGTH &&
     BRAND_NAME.test(text) &&
-    ![DISCOUNT, PRODUCT, SPONSOR].some(pattern => pattern.test(text))
+    !DISCOUNT.test(text) &&
+    !PRODUCT.test(text)
+  );
+}
+
+/** A message or a notification starts with the sender's name above a sentence. */
+function isSenderLine({ lines }: ParsedText, heading: Heading): boolean {
+  const nextLine = lines.at(heading.lineIndex + 1);
+  return (
+    isBrandName(heading) &&
+    nextLine?.labels.length === 0 &&
+    SENTENCE.test(nextLine.text)
   );
 }
 
 export function findProductLines(
   parsed: ParsedText,
-  fields: { labelledPlace?: Span; code?: Span; expiry?: Span },
+  {
+    labelledPlace,
+    code,
+    expiry,
+  }: { labelledPlace?: Span; code?: Span; expiry?: Span },
 ): ProductLines {
   const headings = joinWrappedHeadings(
     parsed,
-    findHeadings(parsed, fields.labelledPlace, fields.code),
+    findHeadings(parsed, labelledPlace, code),
   );
   const productStart = headings.find(({ brand }) => !brand)?.start ?? Infinity;
+  const fieldStarts = [labelledPlace, code, expiry].map(
+    field => field?.start ?? 0,
+  );
   const fieldsStart = Math.min(
-    ...Object.values(fields).flatMap(field =>
-      field && field.start > productStart ? field.start : [],
-    ),
+    ...fieldStarts.filter(start => start > productStart),
   );
   const brandLine = headings
     .filter(({ brand, start }) => brand && start < fieldsStart)
@@ -112,7 +124,15 @@ export function findProductLines(
   const lineAbove =
     title &&
     headings
-      .filter(heading => heading.start < title.start && isBrandName(heading))
+      .filter(
+        heading =>
+          heading.start < title.start &&
+          isBrandName(heading) &&
+          !SPONSOR.test(heading.text),
+      )
       .at(-1);
-  return { brand: brandLine?.brand ?? lineAbove, title };
+  const brand = brandLine?.brand ?? lineAbove;
+  return title && !brand && isSenderLine(parsed, title)
+    ? { brand: title }
+    : { brand, title };
 }

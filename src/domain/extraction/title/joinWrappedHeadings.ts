@@ -16,7 +16,7 @@ const MAX_LINES_PER_HEADING = 3;
 const WRAP_RULES: WrapRule[] = [
   // "케이크 +", "세트 (아메리" or "Free drink with"
   {
-    line: /(?:[+&]|\([^()]{1,30}|\b(?:with(?: [$£€][\d.]+)?|of|any|all|every|your|and|or|for|a|the|next|on|to))$/i,
+    line: /(?:[+&]|\([^()]{1,30}|\b(?:with(?: [$£€][\d.]+)?|get (?:one|1)|of|any|all|every|your|and|or|for|a|the|next|on|to))$/i,
     next: /[A-Za-z가-힣]/,
   },
   // "+ 콜라 1.25L" or "(R)"
@@ -56,7 +56,7 @@ function isWrapped(
   const next = lines.at(lineIndex + 1);
   return (
     next?.start === line.end + 1 &&
-    next.labels.length === 0 &&
+    !next.labels.some(label => label.isHeading) &&
     WRAP_RULES.some(
       rule =>
         (allowsLengthRules || !rule.isLengthBased) &&

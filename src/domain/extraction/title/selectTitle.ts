@@ -21,8 +21,8 @@ import { isProductText } from './findHeadings';
 import { findOfferPhrase } from './findOfferPhrase';
 
 const CONTEXT_LENGTH = 48;
-// A column gap or " / " after a labelled value
-const VALUE_END = /\t| [/|] /;
+// A column gap, a link or " / " after a labelled value
+const VALUE_END = /[\t\ufffc]| [/|] /;
 // "\n라 1.25L\n▶": an unbulleted line between two labelled lines
 const WRAPPED_REMAINDER =
   /^\n(?!.{0,24}\d{4})[가-힣A-Za-z\d(+][^\n:]{0,24}(?=\n(?:[^\w\s가-힣] ?)?[가-힣 ]{2,8}:)/;
@@ -36,7 +36,7 @@ const LEADING_CLAUSE = joinPatterns(
 );
 // " with code SAVE25" or "이 도착" after an offer
 const TRAILING_CLAUSE =
-  / (?:with|use|using) (?:promo )?code\b|(?<=쿠폰|권)이? (?:도착|발급|지급)$/i;
+  / (?:with|use|using) (?:promo )?code\b| at (?!least)|(?<=쿠폰|권)이? (?:도착|발급|지급)$/i;
 // "부드\n러운": Korean text wraps inside words
 const MID_WORD_BREAK = /(?<=[가-힣])\n(?=[가-힣])/g;
 // "\n"
