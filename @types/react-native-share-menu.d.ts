@@ -8,6 +8,8 @@ declare module 'react-native-share-menu' {
   export interface AndroidShare {
     mimeType: string;
     data: string | string[] | null;
+    /** Added by the patch: the type that each URI's content provider reports. Absent for text. */
+    fileMimeTypes?: (string | null)[];
   }
 
   export interface IosShare {

@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import {
+  AppState,
+  DeviceEventEmitter,
+  NativeModules,
+  Platform,
+} from 'react-native';
 
 import { shareReceiver } from './shareReceiver';
 
@@ -50,6 +55,18 @@ it.each([
     ],
   ],
   [
+    'an Android image and PDF',
+    {
+      mimeType: '*/*',
+      data: ['content://files/1', 'content://files/2'],
+      fileMimeTypes: ['image/png', 'application/pdf'],
+    },
+    [
+      { kind: 'file', uri: 'content://files/1', mimeType: 'image/png' },
+      { kind: 'file', uri: 'content://files/2', mimeType: 'application/pdf' },
+    ],
+  ],
+  [
     'an iOS web URL',
     { data: [{ mimeType: 'text/plain', data: 'https://example.com/gift' }] },
     [{ kind: 'text', text: 'https://example.com/gift' }],
@@ -85,6 +102,42 @@ it.each([
     expect(listener.mock.calls).toEqual([[expectedItems]]);
   },
 );
+
+it.each([
+  ['*/*', 'application/pdf', 'application/pdf'],
+  ['*/*', 'application/octet-stream', null],
+  ['*/*', null, null],
+  ['image/*', 'vnd.android.cursor.item/photo', null],
+  ['application/octet-stream', 'text/plain', 'application/octet-stream'],
+])(
+  'maps the intent type %s and the provider type %s to %s',
+  (mimeType, fileMimeType, expectedMimeType) => {
+    storeShare({
+      mimeType,
+      data: 'content://files/1',
+      fileMimeTypes: [fileMimeType],
+    });
+
+    shareReceiver.subscribeToShares(listener);
+
+    expect(listener).toHaveBeenCalledWith([
+      { kind: 'file', uri: 'content://files/1', mimeType: expectedMimeType },
+    ]);
+  },
+);
+
+it('reports an Android share when the activity resumes after the subscription', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  // Without a current activity, getSharedText never calls back.
+  getSharedText.mockImplementationOnce(() => {});
+  shareReceiver.subscribeToShares(listener);
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+  storeShare(TEXT_SHARE);
+
+  emitAppState('active');
+
+  expect(listener.mock.calls).toEqual([[[TEXT_ITEM]]]);
+});
 
 it.each([
   ['an Android launch', null],

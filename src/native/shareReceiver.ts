@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import ShareMenu, {
   type AndroidShare,
   type IosShare,
@@ -7,6 +8,7 @@ import ShareMenu, {
 import type { ShareReceiver } from '../types/adapters.types';
 import type { IncomingItem } from '../types/import.types';
 import { createIncomingFile } from './incomingFile';
+import { lifecycle } from './lifecycle';
 
 function convertEntry({ data, mimeType }: ShareEntry): IncomingItem {
   return mimeType === 'text/plain'
@@ -14,11 +16,29 @@ function convertEntry({ data, mimeType }: ShareEntry): IncomingItem {
     : createIncomingFile(data, mimeType);
 }
 
-function convertAndroidShare({ data, mimeType }: AndroidShare): IncomingItem[] {
-  if (Array.isArray(data)) {
-    return data.map(uri => createIncomingFile(uri, mimeType));
+/** An intent has one type, which is a wildcard when it mixes images with other files. */
+function getFileMimeType(
+  { mimeType, fileMimeTypes }: AndroidShare,
+  fileIndex: number,
+): string | null {
+  if (mimeType !== '*/*') {
+    return mimeType;
   }
-  return data === null ? [] : [convertEntry({ data, mimeType })];
+  const fileMimeType = fileMimeTypes?.[fileIndex] ?? null;
+  // FileProvider reports this type for any file without an extension, including an image.
+  return fileMimeType === 'application/octet-stream' ? null : fileMimeType;
+}
+
+function convertAndroidShare(share: AndroidShare): IncomingItem[] {
+  const { data, mimeType } = share;
+  if (typeof data === 'string' && mimeType === 'text/plain') {
+    return [{ kind: 'text', text: data }];
+  }
+  return [data ?? []]
+    .flat()
+    .map((uri, index) =>
+      createIncomingFile(uri, getFileMimeType(share, index)),
+    );
 }
 
 function convertShare(share: AndroidShare | IosShare): IncomingItem[] {
@@ -41,7 +61,18 @@ export const shareReceiver: ShareReceiver = {
     // The event's payload is ignored: the library also keeps it for getInitialShare, and only that
     // call clears it, so reading both would report the share twice.
     const subscription = ShareMenu.addNewShareListener(consumeShare);
+    // Android reports nothing until the activity resumes, and a live process can mount before that.
+    const unsubscribeFromForeground = lifecycle.subscribeToForeground(
+      isForeground => {
+        if (isForeground && Platform.OS === 'android') {
+          consumeShare();
+        }
+      },
+    );
     consumeShare();
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      unsubscribeFromForeground();
+    };
   },
 };
