@@ -7,6 +7,7 @@ import { DOMParser, onWarningStopParsing, type Element } from '@xmldom/xmldom';
 import { readText } from './io.mts';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const JNI_DIRECTORY = 'android/app/src/main/jni';
 const RESOURCE_GLOB = 'android/app/src/main/res/*/*';
 /** Matches "@color/brand", but not a resource of AppCompat, whose names start with "abc_". */
 const APP_RESOURCE_PATTERN = /@[a-z]+\/(?!abc_)\w+/g;
@@ -70,9 +71,20 @@ function checkMetricsUploadIsRemoved(): void {
   ]);
 }
 
+function checkCppSources(): void {
+  const sourcePaths = readText(`${JNI_DIRECTORY}/CMakeLists.txt`)
+    .match(/\S+\.cpp/g)
+    ?.map(sourcePath => path.join(JNI_DIRECTORY, sourcePath));
+  assert.deepEqual(
+    sourcePaths?.sort(),
+    globSync('src/native/cpp/*.cpp').sort(),
+  );
+}
+
 export function checkAndroidProject(): void {
   checkResourceReferences();
   checkMetricsUploadIsRemoved();
+  checkCppSources();
   assert.match(
     readText('android/app/build.gradle'),
     /versionName appVersion$/m,

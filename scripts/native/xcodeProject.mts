@@ -95,10 +95,14 @@ function checkReferences(): void {
   }
 }
 
-function checkTarget(target: ProjectObject): void {
-  const sourceNames = globSync(
+function checkTarget(
+  target: ProjectObject,
+  extraSourceGlobs: string[] = [],
+): void {
+  const sourceNames = globSync([
     `ios/{${target.name},Shared}/*.{swift,m,mm}`,
-  ).map(filePath => path.basename(filePath));
+    ...extraSourceGlobs,
+  ]).map(filePath => path.basename(filePath));
   assert.deepEqual(
     listPhaseFileNames(target, 'PBXSourcesBuildPhase').sort(),
     sourceNames.sort(),
@@ -157,7 +161,7 @@ function checkFonts(appTarget: ProjectObject): void {
 export function checkXcodeProject(): void {
   const appTarget = getTarget('Tillday');
   checkReferences();
-  checkTarget(appTarget);
+  checkTarget(appTarget, ['src/native/cpp/*.cpp']);
   checkTarget(getTarget('ShareExtension'));
   checkFonts(appTarget);
   assert.deepEqual(

@@ -15,7 +15,7 @@ jest.mock('react-native-fs', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-share-menu', () => ({}));
 
-// These libraries read their native module at import.
+// These native modules are read at import.
 Object.assign(NativeModules, {
   RNAsyncStorage: {
     getValues: async (_name, [key]) => [{ key, value: '09:00' }],
@@ -29,6 +29,7 @@ Object.assign(NativeModules, {
       { languageCode: 'en', countryCode: 'US', languageTag: 'en-US' },
     ],
   },
+  TimeZoneCache: { resetCache: jest.fn() },
 });
 const { createNativeAdapters } = require('./createNativeAdapters');
 
@@ -66,6 +67,12 @@ it('lists the languages and currencies in order of preference', () => {
 
   expect(locale.getLanguageCodes()).toEqual(['ko', 'en']);
   expect(locale.getCurrencyCodes()).toEqual(['KRW', 'USD']);
+});
+
+it('resets the time zone cache when the clock is read', () => {
+  createNativeAdapters().clock.getNow();
+
+  expect(NativeModules.TimeZoneCache.resetCache).toHaveBeenCalledTimes(1);
 });
 
 it('reads a setting', async () => {

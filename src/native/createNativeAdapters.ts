@@ -14,6 +14,7 @@ import { createAndroidAppleSignIn, iosAppleSignIn } from './appleSignIn';
 import { backupFiles } from './backupFiles';
 import { buildSettings } from './buildSettings';
 import { clipboard } from './clipboard';
+import { clock } from './clock';
 import { openDatabase } from './database';
 import { androidDateTimePicker, iosDateTimePicker } from './dateTimePicker';
 import { imagePicker } from './imagePicker';
@@ -40,7 +41,7 @@ export function createNativeAdapters(): Adapters {
         ),
     backupFiles,
     clipboard,
-    clock: { getNow: () => new Date() },
+    clock,
     dateTimePicker: isIos ? iosDateTimePicker : androidDateTimePicker,
     haptics: {
       triggerLightImpact: () => HapticFeedback.trigger('impactLight'),
