@@ -2,6 +2,9 @@ import type { DatabaseConnection } from '../types/adapters.types';
 import type { Reminder } from '../types/reminder.types';
 import { upsertRows } from './upsertRows';
 
+/** id determines every other column. */
+export type StoredReminder = Pick<Reminder, 'id' | 'osNotificationId'>;
+
 function toRow(reminder: Reminder) {
   return {
     id: reminder.id,
@@ -12,17 +15,23 @@ function toRow(reminder: Reminder) {
   };
 }
 
-/** Makes the table equal to reminders, writing only the rows that differ. */
+export async function readStoredReminders(
+  connection: DatabaseConnection,
+): Promise<StoredReminder[]> {
+  const rows = await connection.execute(
+    'SELECT id, os_notification_id AS osNotificationId FROM reminders',
+  );
+  return rows as StoredReminder[];
+}
+
+/** Changes the table from storedReminders to reminders, writing only the rows that differ. */
 export async function replaceReminders(
   transaction: DatabaseConnection,
+  storedReminders: StoredReminder[],
   reminders: Reminder[],
 ): Promise<void> {
-  // id determines every column except os_notification_id.
-  const rows = await transaction.execute(
-    'SELECT id, os_notification_id FROM reminders',
-  );
   const storedNotificationIds = new Map(
-    rows.map(row => [String(row.id), row.os_notification_id]),
+    storedReminders.map(({ id, osNotificationId }) => [id, osNotificationId]),
   );
   const currentIds = new Set(reminders.map(reminder => reminder.id));
   const obsoleteIds = [...storedNotificationIds.keys()].filter(

@@ -1,7 +1,12 @@
-import { replaceReminders } from '../database/reminder.repository';
+import {
+  readStoredReminders,
+  replaceReminders,
+  type StoredReminder,
+} from '../database/reminder.repository';
 import { getReminderId } from '../domain/reminders/planReminders';
 import { selectReminders } from '../domain/reminders/selectReminders';
 import { createSerialQueue } from '../libs/createSerialQueue';
+import type { Reminder } from '../types/reminder.types';
 import { buildNotifications } from './buildNotifications';
 import type { ServiceContext } from './context';
 import { createNotificationScheduler } from './notificationScheduler';
@@ -14,6 +19,17 @@ export function createReminderService(context: ServiceContext) {
   const { notifier } = adapters;
   const scheduler = createNotificationScheduler(notifier);
   const runSerially = createSerialQueue();
+  // Only this service writes Reminder rows, so it reads the table once per process.
+  let committedReminders: StoredReminder[] | undefined;
+
+  async function writeReminders(reminders: Reminder[]): Promise<void> {
+    const storedReminders =
+      committedReminders ?? (await readStoredReminders(database));
+    await database.runTransaction(transaction =>
+      replaceReminders(transaction, storedReminders, reminders),
+    );
+    committedReminders = reminders;
+  }
 
   async function applyReminders(): Promise<void> {
     const permissionStatus = await notifier.getPermissionStatus();
@@ -43,9 +59,7 @@ export function createReminderService(context: ServiceContext) {
         ...reminder,
       };
     });
-    await database.runTransaction(transaction =>
-      replaceReminders(transaction, reminders),
-    );
+    await writeReminders(reminders);
     stores.reminders.setState({ reminders, hasSyncFailed: hasFailed });
   }
 
