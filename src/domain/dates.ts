@@ -26,7 +26,15 @@ export function toTimeOfDay(date: Date): string {
 }
 
 /** timeOfDay is local time as HH:mm. */
-export function setTimeOfDay(date: Date, timeOfDay: string): Date {
+export function parseTimeOfDay(timeOfDay: string) {
   const [hours, minutes] = timeOfDay.split(':').map(Number);
-  return set(date, { hours, minutes, seconds: 0, milliseconds: 0 });
+  return { hours, minutes };
+}
+
+export function setTimeOfDay(date: Date, timeOfDay: string): Date {
+  return set(date, {
+    ...parseTimeOfDay(timeOfDay),
+    seconds: 0,
+    milliseconds: 0,
+  });
 }

@@ -1,3 +1,5 @@
+import { lightFormat, parseISO, subDays } from 'date-fns';
+
 import type { BenefitDetails } from '../../src/types/benefit.types';
 
 interface ModelBenefit extends BenefitDetails {
@@ -17,22 +19,32 @@ function describeExpiry(offsetDays: number): string {
   return ['today', 'in 1 day'][offsetDays] ?? `in ${offsetDays} days`;
 }
 
+function getFireTime(
+  expiresOn: string,
+  offsetDays: number,
+  reminderTime: string,
+): Date {
+  const day = lightFormat(
+    subDays(parseISO(expiresOn), offsetDays),
+    'yyyy-MM-dd',
+  );
+  return parseISO(`${day}T${reminderTime}`);
+}
+
 /** Returns every future reminder, soonest first. */
 export function predictReminders({ account, now }: ReminderModel) {
   if (account === null) {
     return [];
   }
-  const [hours, minutes] = account.reminderTime.split(':').map(Number);
   return account.benefits
     .filter(benefit => !benefit.isUsed)
-    .flatMap(({ id, title, place, expiresOn, offsets }) => {
-      const [year, month, day] = expiresOn.split('-').map(Number);
-      return offsets.map(offsetDays => ({
+    .flatMap(({ id, title, place, expiresOn, offsets }) =>
+      offsets.map(offsetDays => ({
         benefitId: id,
-        fireAt: new Date(year, month - 1, day - offsetDays, hours, minutes),
+        fireAt: getFireTime(expiresOn, offsetDays, account.reminderTime),
         body: `${title} at ${place} expires ${describeExpiry(offsetDays)}`,
-      }));
-    })
+      })),
+    )
     .filter(({ fireAt }) => fireAt > now)
     .sort((first, second) => Number(first.fireAt) - Number(second.fireAt));
 }

@@ -1,8 +1,6 @@
-import { subDays } from 'date-fns';
-
 import type { Benefit } from '../../types/benefit.types';
 import type { PlannedReminder } from '../../types/reminder.types';
-import { parseCalendarDate, setTimeOfDay } from '../dates';
+import { parseCalendarDate, parseTimeOfDay } from '../dates';
 
 /** Returns every reminder of the active benefits whose fireAt is after now, soonest first. */
 export function planReminders(
@@ -10,6 +8,7 @@ export function planReminders(
   reminderTime: string,
   now: Date,
 ): PlannedReminder[] {
+  const { hours, minutes } = parseTimeOfDay(reminderTime);
   return benefits
     .filter(benefit => benefit.status === 'active')
     .flatMap(benefit => {
@@ -17,7 +16,14 @@ export function planReminders(
       return benefit.offsets.map(offsetDays => ({
         benefitId: benefit.id,
         offsetDays,
-        fireAt: setTimeOfDay(subDays(expiryDate, offsetDays), reminderTime),
+        // The constructor takes local time and carries a day below 1 into the previous month.
+        fireAt: new Date(
+          expiryDate.getFullYear(),
+          expiryDate.getMonth(),
+          expiryDate.getDate() - offsetDays,
+          hours,
+          minutes,
+        ),
       }));
     })
     .filter(reminder => reminder.fireAt.getTime() > now.getTime())
