@@ -21,6 +21,7 @@ interface RelativeFormat {
 
 const NUMBER_WORDS =
   'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+// "60 days" or "one month"
 const ENGLISH_DURATION = String.raw`(\d{1,3}|an?|${NUMBER_WORDS.join('|')})\)? (?:calendar )?(day|week|month|year)s?`;
 const UNITS: Record<string, keyof Duration> = {
   일: 'days',

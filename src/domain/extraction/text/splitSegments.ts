@@ -94,12 +94,12 @@ function pairDetachedValues(
   lineIndex: number,
 ): Segment[] {
   const value = getUnlabelledText(lines[lineIndex]);
-  const headerLabels = labels.slice(-lines[lineIndex - 1].labels.length);
+  const headerLabelCount = lines[lineIndex - 1].labels.length;
   if (labels.length === 1) {
     return [createSegment(labels[0], value, true)];
   }
-  return lines[lineIndex - 1].labels.length > 1
-    ? pairRowValues(headerLabels, value)
+  return headerLabelCount > 1
+    ? pairRowValues(labels.slice(-headerLabelCount), value)
     : pairColumnValues(
         labels,
         lines.slice(lineIndex, lineIndex + labels.length + MAX_COLUMN_OFFSET),
