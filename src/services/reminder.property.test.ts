@@ -190,5 +190,7 @@ it('schedules the soonest planned reminders within the limit after any sequence 
   await fc.assert(fc.asyncProperty(stepsArbitrary, checkSteps), {
     seed: 20270108,
     numRuns: 60,
+    // Shrinking a long sequence exceeds the test timeout, which would hide the counterexample.
+    endOnFailure: true,
   });
 });
