@@ -22,6 +22,8 @@ export interface ButtonProps {
   icon?: IconName;
   isPending?: boolean;
   isDisabled?: boolean;
+  /** Disables the button without dimming it, for a state so brief that it would flicker. */
+  isInert?: boolean;
 }
 
 export function Button({
@@ -31,6 +33,7 @@ export function Button({
   icon,
   isPending = false,
   isDisabled = false,
+  isInert = false,
 }: ButtonProps) {
   const { colors } = useTheme();
   const { fill, border, content } = VARIANTS[variant];
@@ -38,7 +41,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isPending}
-      disabled={isDisabled || isPending}
+      disabled={isDisabled || isInert || isPending}
       onPress={() => onPress()}
       style={[
         styles.button,

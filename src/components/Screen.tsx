@@ -18,6 +18,7 @@ interface Props {
   floatingButton?: ReactNode;
   /** The tab bar covers the bottom inset. */
   hasTabBar?: boolean;
+  onTouchStart?(): void;
 }
 
 export function Screen({
@@ -26,6 +27,7 @@ export function Screen({
   footer,
   floatingButton,
   hasTabBar,
+  onTouchStart,
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,6 +37,7 @@ export function Screen({
 
   return (
     <View
+      onTouchStart={onTouchStart}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingBottom: bottomInset },

@@ -52,8 +52,8 @@ export function BenefitForm({
   const [expiredDetails, setExpiredDetails] = useState<BenefitDetails | null>(
     null,
   );
-  const isGuarded = useRepeatTapGuard(
-    batch !== undefined && batch.position > 1,
+  const { isGuarded, extendGuard } = useRepeatTapGuard(
+    draft.extraction !== undefined,
   );
   const hasMoreImports = batch !== undefined && batch.position < batch.total;
   const duplicate = findDuplicate(useBenefits(), draft.values.code, originalId);
@@ -121,14 +121,14 @@ export function BenefitForm({
       <Button
         label={t(duplicate && !isSaved ? 'confirm.saveAnyway' : 'confirm.save')}
         isPending={isPending || isSaved}
-        isDisabled={isGuarded}
+        isInert={isGuarded}
         onPress={() => runAction(submitDraft)}
       />
     </>
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} onTouchStart={extendGuard}>
       <FormFields draft={draft}>
         {source}
         {duplicate && !isSaved && <DuplicateBanner duplicate={duplicate} />}
