@@ -1,13 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toCalendarDate } from '../../domain/dates';
 import { extractImportFields } from '../../domain/imports/pendingImport';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useReportedAction } from '../../hooks/useReportedAction';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
-import { useStoreValue, useToday } from '../../hooks/useStoreValue';
+import { useStoreValue } from '../../hooks/useStoreValue';
 import { returnToHome } from '../../libs/navigationActions';
 import type { PendingImport } from '../../types/import.types';
 import { BenefitForm } from './BenefitForm';
@@ -17,15 +18,18 @@ import { SourcePreview } from './SourcePreview';
 /** Confirms the first import of a non-empty queue. */
 function ImportForm({ queue }: { queue: PendingImport[] }) {
   const { t } = useTranslation();
-  const { benefits, imports } = useServices();
+  const { adapters, benefits, imports } = useServices();
   const { runAction } = useReportedAction();
-  const today = useToday();
+  // Fixed at mount, so that midnight cannot move a date that the user has checked.
+  const [referenceDate] = useState(() =>
+    toCalendarDate(adapters.clock.getNow()),
+  );
   const [pendingImport] = queue;
   const { position, sourceText, barcodes } = pendingImport;
   const total = queue[queue.length - 1].position;
   const extraction = useMemo(
-    () => extractImportFields({ sourceText, barcodes }, today),
-    [sourceText, barcodes, today],
+    () => extractImportFields({ sourceText, barcodes }, referenceDate),
+    [sourceText, barcodes, referenceDate],
   );
 
   const discardImports = (discarded: PendingImport[]) =>
