@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { BannerProps } from '../../components/Banner';
 import { BackupError } from '../../domain/backup/BackupError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { describeLocalError } from '../../libs/describeLocalError';
 import type { Progress } from '../../services/backup/backup.service';
@@ -15,6 +16,7 @@ type Summary = Pick<BannerProps, 'title' | 'body'> | null;
 
 export function useBackupTransfer() {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const { adapters, backup, restore, showSnackbar } = useServices();
   const { runAction } = useAsyncAction();
   const [activeOperation, setActiveOperation] = useState<Operation | null>(
@@ -24,9 +26,11 @@ export function useBackupTransfer() {
   const [outcome, setOutcome] = useState<BannerProps | null>(null);
 
   // Leaving would allow a sign-out or a second transfer while this one runs.
-  usePreventRemove(activeOperation !== null, () =>
-    showSnackbar({ text: t('backup.wait') }),
-  );
+  usePreventRemove(activeOperation !== null, () => {
+    // A share or a notification tap opens a screen above this one, which must still close.
+    navigation.popTo('Backup');
+    showSnackbar({ text: t('backup.wait') });
+  });
 
   async function runTransfer(
     operation: Operation,
