@@ -7,7 +7,7 @@ const MODAL_ROUTE_NAMES = ['AddSheet', 'Fullscreen'];
 /** Screens that hold unsaved input. */
 const DRAFT_ROUTE_NAMES = ['Confirm', 'PasteText'];
 
-/** Creates an action that closes the modal screens and pushes a screen. */
+/** Creates an action that closes the modal screens and pushes a screen, unless it is on top already. */
 export function pushAboveModals<Name extends keyof RootParamList>(
   name: Name,
   params: RootParamList[Name],
@@ -16,10 +16,15 @@ export function pushAboveModals<Name extends keyof RootParamList>(
     const routes = state.routes.filter(
       route => !MODAL_ROUTE_NAMES.includes(route.name),
     );
+    const topRoute = routes[routes.length - 1];
+    const isOnTop =
+      topRoute.name === name &&
+      JSON.stringify(topRoute.params) === JSON.stringify(params);
+    const nextRoutes = isOnTop ? routes : [...routes, { name, params }];
     return CommonActions.reset({
       ...state,
-      index: routes.length,
-      routes: [...routes, { name, params }],
+      index: nextRoutes.length - 1,
+      routes: nextRoutes,
     } as NavigationState);
   };
 }
