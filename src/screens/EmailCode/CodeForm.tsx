@@ -15,6 +15,7 @@ import {
   SIGN_IN_CODE_LENGTH,
 } from '../../domain/parseSignInCode';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../libs/theme/useTheme';
 import { CodeInput } from './CodeInput';
 import { ResendControl } from './ResendControl';
@@ -29,19 +30,20 @@ interface Props {
 export function CodeForm({ email, title, errorTitle, onSubmit }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { authentication } = useServices();
   const inputRef = useRef<TextInputRef>(null);
   const [code, setCode] = useState('');
-  const { runAction, isPending, error, clearError } = useAsyncAction(
-    caughtError => {
-      if (hasApiErrorCode(caughtError, 'unauthorized')) {
-        setCode('');
-      }
-    },
-  );
+  const [hasResent, setHasResent] = useState(false);
+  const resend = useAsyncAction();
+  const verification = useAsyncAction(caughtError => {
+    if (hasApiErrorCode(caughtError, 'unauthorized')) {
+      setCode('');
+    }
+  });
 
   function changeCode(text: string) {
     const nextCode = parseSignInCode(text);
-    if (isPending || nextCode === code) {
+    if (verification.isPending || nextCode === code) {
       return;
     }
     setCode(nextCode);
@@ -49,12 +51,22 @@ export function CodeForm({ email, title, errorTitle, onSubmit }: Props) {
   }
 
   function submitWhenComplete(enteredCode: string) {
-    clearError();
+    verification.clearError();
+    resend.clearError();
     if (enteredCode.length === SIGN_IN_CODE_LENGTH) {
-      runAction(() => onSubmit(email, enteredCode));
+      verification.runAction(() => onSubmit(email, enteredCode));
     } else {
       inputRef.current?.focus();
     }
+  }
+
+  function resendCode() {
+    verification.clearError();
+    resend.runAction(async () => {
+      await authentication.requestEmailCode(email);
+      setHasResent(true);
+      setCode('');
+    });
   }
 
   return (
@@ -68,22 +80,21 @@ export function CodeForm({ email, title, errorTitle, onSubmit }: Props) {
         <CodeInput ref={inputRef} code={code} onChangeText={changeCode} />
         <AccountErrorBanner
           title={errorTitle}
-          error={error}
+          error={verification.error}
           unauthorizedMessage={t('accountError.invalidCode')}
           onRetry={() => submitWhenComplete(code)}
         />
-        {isPending && (
+        {verification.isPending && (
           <ActivityIndicator
             aria-label={t('emailCode.verifying')}
             color={colors.brandText}
           />
         )}
         <ResendControl
-          email={email}
-          onResent={() => {
-            setCode('');
-            clearError();
-          }}
+          isPending={resend.isPending}
+          hasResent={hasResent}
+          error={resend.error}
+          onResend={resendCode}
         />
       </ScrollBody>
     </Screen>

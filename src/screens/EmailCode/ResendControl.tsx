@@ -1,5 +1,5 @@
 import { differenceInSeconds } from 'date-fns';
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +7,6 @@ import { AccountErrorBanner } from '../../components/AccountErrorBanner';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
 
@@ -37,26 +36,22 @@ function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export function ResendControl({
-  email,
-  onResent,
-}: {
-  email: string;
-  onResent(): void;
-}) {
-  const { t } = useTranslation();
-  const { authentication } = useServices();
-  const { runAction, isPending, error } = useAsyncAction();
-  const [hasResent, setHasResent] = useState(false);
-  const seconds = useSecondsUntilResend();
+interface Props {
+  isPending: boolean;
+  hasResent: boolean;
+  /** null unless the last resend failed. */
+  error: unknown;
+  onResend(): void;
+}
 
-  function resendCode() {
-    runAction(async () => {
-      await authentication.requestEmailCode(email);
-      setHasResent(true);
-      onResent();
-    });
-  }
+export function ResendControl({
+  isPending,
+  hasResent,
+  error,
+  onResend,
+}: Props) {
+  const { t } = useTranslation();
+  const seconds = useSecondsUntilResend();
 
   if (seconds > 0) {
     return (
@@ -85,13 +80,13 @@ export function ResendControl({
       icon="refresh"
       label={t('emailCode.resend')}
       isPending={isPending}
-      onPress={resendCode}
+      onPress={onResend}
     />
   ) : (
     <AccountErrorBanner
       title={t('accountError.sendTitle')}
       error={error}
-      onRetry={resendCode}
+      onRetry={onResend}
     />
   );
 }
