@@ -57,6 +57,7 @@ export function useZoomGesture(onDismiss: () => void) {
   };
 
   const pinch = usePinchGesture({
+    testID: 'fullscreen-pinch',
     onUpdate: event => {
       const nextScale = clamp(scale.get() * event.scaleChange, 1, MAX_SCALE);
       const translation = getZoomTranslation(
@@ -72,6 +73,7 @@ export function useZoomGesture(onDismiss: () => void) {
   });
 
   const pan = usePanGesture({
+    testID: 'fullscreen-pan',
     averageTouches: true,
     onUpdate: event => {
       if (scale.get() > 1) {
