@@ -8,6 +8,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { TabBar } from './components/TabBar';
@@ -32,6 +33,11 @@ import type { RootParamList, TabParamList } from './types/navigation.types';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 const Tab = createBottomTabNavigator<TabParamList>();
+
+// On iOS the native stack owns the status bar and ignores the StatusBar component.
+const WELCOME_OPTIONS = Platform.select({
+  ios: { statusBarStyle: 'dark' } as const,
+});
 
 function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
@@ -95,7 +101,11 @@ export function RootNavigator() {
           </>
         ) : (
           <>
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen
+              name="Welcome"
+              component={WelcomeScreen}
+              options={WELCOME_OPTIONS}
+            />
             <Stack.Screen name="EmailEntry" component={EmailEntryScreen} />
             <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
           </>

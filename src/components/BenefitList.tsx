@@ -78,6 +78,8 @@ function BenefitListView({
         itemLayoutAnimation={isAnimated ? ROW_SHIFT : undefined}
         initialNumToRender={9}
         windowSize={3}
+        // On Android, clipping makes the last row blink during a removal.
+        removeClippedSubviews={false}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}

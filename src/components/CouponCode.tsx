@@ -46,6 +46,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
   },
-  // JetBrains Mono would otherwise join sequences such as "--" into one glyph.
-  group: { flexShrink: 1, fontVariant: ['no-contextual'], maxWidth: '100%' },
+  group: { flexShrink: 1, maxWidth: '100%' },
 });

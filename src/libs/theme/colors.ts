@@ -6,7 +6,6 @@ const SHARED_COLORS = {
   black: '#000000',
   white: '#FFFFFF',
   onBlackSecondary: '#C7C7CC',
-  // Android treats the value 0, which 'transparent' has, as an unset text color.
   transparent: '#FFFFFF00',
   brandShadow: 'rgba(255, 149, 0, 0.35)',
   scrim: 'rgba(0, 0, 0, 0.6)',
