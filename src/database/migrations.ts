@@ -45,6 +45,7 @@ const MIGRATIONS: string[][] = [
       id TEXT PRIMARY KEY,
       user_id TEXT,
       position INTEGER NOT NULL,
+      received_on TEXT NOT NULL,
       image_path TEXT,
       image_aspect_ratio REAL,
       source_text TEXT,

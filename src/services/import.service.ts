@@ -4,6 +4,7 @@ import {
   type NewImport,
   readImportQueue,
 } from '../database/import.repository';
+import { toCalendarDate } from '../domain/dates';
 import {
   ImportError,
   type ImportErrorCode,
@@ -37,10 +38,12 @@ export function createImportService(
 ) {
   async function prepareImport(item: IncomingItem): Promise<NewImport> {
     const id = adapters.random.generateUuid();
+    const receivedOn = toCalendarDate(adapters.clock.getNow());
     if (item.kind === 'file') {
       const image = await images.storeIncomingImage(item);
       return {
         id,
+        receivedOn,
         ...image,
         sourceText: null,
         barcodes: [],
@@ -50,6 +53,7 @@ export function createImportService(
     validateImportText(item.text);
     return {
       id,
+      receivedOn,
       imagePath: null,
       imageAspectRatio: null,
       sourceText: item.text,
@@ -114,7 +118,7 @@ export function createImportService(
     await enqueueImports([await prepareImport({ kind: 'text', text })]);
   }
 
-  /** Updates the store after the rows of importIds were deleted. */
+  /** Updates the store only; the caller deletes the rows. */
   function dequeueImports(importIds: string[]): void {
     stores.imports.setState(({ queue }) => ({
       queue: queue.filter(queued => !importIds.includes(queued.id)),
@@ -125,8 +129,12 @@ export function createImportService(
     pendingImports: PendingImport[],
   ): Promise<void> {
     const importIds = pendingImports.map(({ id }) => id);
-    await deleteImports(database, importIds);
-    dequeueImports(importIds);
+    try {
+      await deleteImports(database, importIds);
+    } finally {
+      // Confirm closes even when the disk is full, or it would block the saved benefits.
+      dequeueImports(importIds);
+    }
     await images.releaseImages(pendingImports);
   }
 

@@ -1,3 +1,4 @@
+import type { CalendarDate } from './benefit.types';
 import type { DecodedBarcode } from './recognition.types';
 
 export interface IncomingFile {
@@ -17,6 +18,8 @@ export interface PendingImport {
   userId: string | null;
   /** One-based; restarts when the queue is empty. Confirm shows it as "3 of 12". */
   position: number;
+  /** The reference date for "04/05" or "today only", however late the import is confirmed. */
+  receivedOn: CalendarDate;
   imagePath: string | null;
   imageAspectRatio: number | null;
   /** The pasted or shared text, or the text recognized in the image. */

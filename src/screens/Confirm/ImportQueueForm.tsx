@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toCalendarDate } from '../../domain/dates';
 import { extractImportFields } from '../../domain/imports/pendingImport';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useReportedAction } from '../../hooks/useReportedAction';
@@ -18,18 +17,14 @@ import { SourcePreview } from './SourcePreview';
 /** Confirms the first import of a non-empty queue. */
 function ImportForm({ queue }: { queue: PendingImport[] }) {
   const { t } = useTranslation();
-  const { adapters, benefits, imports } = useServices();
+  const { benefits, imports } = useServices();
   const { runAction } = useReportedAction();
-  // Fixed at mount, so that midnight cannot move a date that the user has checked.
-  const [referenceDate] = useState(() =>
-    toCalendarDate(adapters.clock.getNow()),
-  );
   const [pendingImport] = queue;
-  const { position, sourceText, barcodes } = pendingImport;
+  const { position, receivedOn, sourceText, barcodes } = pendingImport;
   const total = queue[queue.length - 1].position;
   const extraction = useMemo(
-    () => extractImportFields({ sourceText, barcodes }, referenceDate),
-    [sourceText, barcodes, referenceDate],
+    () => extractImportFields({ sourceText, barcodes }, receivedOn),
+    [sourceText, barcodes, receivedOn],
   );
 
   const discardImports = (discarded: PendingImport[]) =>
