@@ -7,6 +7,11 @@ const NATIVE_IMPORTS = {
   message: 'Only index.js imports src/native; use the Adapters interface.',
 };
 
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message: 'Metro does not remove unused exports; import date-fns/<function>.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -28,13 +33,16 @@ module.exports = {
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
     {
-      files: ['src/**'],
+      files: ['src/**/*.{ts,tsx}'],
       excludedFiles: ['*.test.*'],
       rules: {
         'no-console': 'error',
-        'no-restricted-imports': [
+        '@typescript-eslint/no-restricted-imports': [
           'error',
-          { patterns: [DEVELOPMENT_IMPORTS, NATIVE_IMPORTS] },
+          {
+            paths: [DATE_FNS_INDEX],
+            patterns: [DEVELOPMENT_IMPORTS, NATIVE_IMPORTS],
+          },
         ],
         'react-native/no-color-literals': 'error',
       },

@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, lightFormat, parseISO, set } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 
 import type { CalendarDate } from '../types/benefit.types';
 

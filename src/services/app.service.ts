@@ -1,4 +1,6 @@
-import { addDays, differenceInMilliseconds, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { failRunningRecognitions } from '../database/import.repository';
 import { migrateDatabase } from '../database/migrations';

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 
 import type { Session } from '../api/apiClient';
 import type { ServiceContext } from './context';

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import type { Benefit, CalendarDate } from '../../types/benefit.types';
 import { parseCalendarDate, toCalendarDate } from '../dates';

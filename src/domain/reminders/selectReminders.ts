@@ -1,4 +1,5 @@
-import { endOfDay, subDays } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { subDays } from 'date-fns/subDays';
 
 import type { Benefit } from '../../types/benefit.types';
 import type { PlannedReminder } from '../../types/reminder.types';

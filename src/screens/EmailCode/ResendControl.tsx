@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,5 @@
-import { getDaysInMonth, isExists } from 'date-fns';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { isExists } from 'date-fns/isExists';
 import type { CalendarDate } from '../../../types/benefit.types';
 import { LAST_DAY } from './dateParts';
 

@@ -1,4 +1,4 @@
-import { getDay } from 'date-fns';
+import { getDay } from 'date-fns/getDay';
 import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
 import { parseCalendarDate } from '../../dates';

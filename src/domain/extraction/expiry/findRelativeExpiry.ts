@@ -1,4 +1,6 @@
-import { add, getDay, type Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { getDay } from 'date-fns/getDay';
+import type { Duration } from 'date-fns';
 import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
 import { parseCalendarDate, toCalendarDate } from '../../dates';
