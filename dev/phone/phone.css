@@ -57,3 +57,8 @@ body > [style*='safe-area-inset-top'] {
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores lineBreakStrategyIOS="hangul-word". */
+body {
+  word-break: keep-all;
+}

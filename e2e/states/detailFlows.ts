@@ -14,7 +14,7 @@ export const DETAIL_FLOWS: StateFlows = {
     await captureState('fullscreen-barcode', t('fullscreen.hint'));
 
     await phone.tapButton(t('common.close'));
-    await phone.tapButton(t('detail.showImage'));
+    await phone.tapRow(t('detail.image'));
     await captureState('fullscreen-image', t('fullscreen.hint'));
 
     await phone.tapButton(t('common.close'));
@@ -24,15 +24,15 @@ export const DETAIL_FLOWS: StateFlows = {
     await phone.tapDialogButton(t('common.cancel'));
     await phone.tapButton(t('common.back'));
     await phone.tapRow(getSampleTitle(preview, 'text'));
-    await phone.scrollToEnd();
-    await captureState('detail-end', t('detail.sourceText'));
-
     await phone.tapButton(t('detail.edit'));
     await captureState('confirm-edit', t('confirm.editTitle'));
 
     await phone.getField(t('confirm.field.code')).clear();
     await phone.tapButton(t('confirm.save'));
     await captureState('detail-no-code', t('detail.noCode'));
+
+    await phone.scrollToEnd();
+    await captureState('detail-end', t('detail.sourceText'));
   },
 
   Balance: async (preview, captureState) => {
@@ -40,7 +40,7 @@ export const DETAIL_FLOWS: StateFlows = {
     const formatWon = (number: string) => t('common.wonAmount', { number });
     await signInWithSampleData(preview);
     await phone.tapRow(getSampleTitle(preview, 'text'));
-    await phone.tapButton(t('balance.start'));
+    await phone.tapRow(t('balance.start'));
     await captureState('balance-start-dialog', t('balance.startBody'));
 
     await phone.tapDialogButton(t('common.cancel'));

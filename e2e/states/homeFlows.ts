@@ -16,7 +16,7 @@ export const HOME_FLOWS: StateFlows = {
     await captureState('add-sheet', t('addSheet.pickHint'));
 
     await panel.setPermission('Photo', 'denied');
-    await phone.tapButton(t('addSheet.pick'));
+    await phone.tapRow(t('addSheet.pick'));
     await captureState('add-sheet-denied', t('addSheet.deniedTitle'));
 
     await phone.tapButton(t('common.close'));

@@ -25,8 +25,8 @@ export async function saveBackupFile({
 }
 
 export function restoreBackupFile(
-  preview: Preview,
+  { phone, t }: Preview,
   file: TestFile,
 ): Promise<void> {
-  return chooseFiles(preview, preview.t('backup.restore'), [file]);
+  return chooseFiles(phone.getButton(t('backup.restore')), [file]);
 }

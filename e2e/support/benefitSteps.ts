@@ -17,22 +17,21 @@ export async function openPasteText(
     clipboardText,
   );
   await phone.tapButton(t('home.add'));
-  await phone.tapButton(t('addSheet.paste'));
+  await phone.tapRow(t('addSheet.paste'));
   await expect(phone.getField(t('paste.label'))).toHaveValue(clipboardText);
 }
 
 export async function openManualEntry({ phone, t }: Preview): Promise<void> {
   await phone.tapButton(t('home.add'));
-  await phone.tapButton(t('addSheet.manual'));
+  await phone.tapRow(t('addSheet.manual'));
 }
 
 export async function pickScreenshots(
-  preview: Preview,
+  { phone, t }: Preview,
   files: TestFile[],
 ): Promise<void> {
-  const { phone, t } = preview;
   await phone.tapButton(t('home.add'));
-  await chooseFiles(preview, t('addSheet.pick'), files);
+  await chooseFiles(phone.getRow(t('addSheet.pick')), files);
 }
 
 export async function fillTextFields(
@@ -98,5 +97,5 @@ export async function submitAmount(
 
 /** The mounted rows of Home, in English. */
 export function getHomeRows({ phone }: Preview) {
-  return phone.getButton(/, Until /);
+  return phone.getButton(/ Until /);
 }

@@ -11,9 +11,9 @@ export function createPhone(page: Page) {
   const getButton = (name: Name) =>
     frame.getByRole('button', { name, exact: true });
   const getTab = (name: Name) => frame.getByRole('tab', { name, exact: true });
-  /** A row's accessible name is its title, a comma and its other values. */
+  /** A row is a button that shows title beside other text. */
   const getRow = (title: string) =>
-    frame.getByRole('button', { name: `${title}, ` });
+    frame.getByRole('button').filter({ hasText: title });
 
   return {
     screen,

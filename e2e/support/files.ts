@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import type { Preview } from './openPreview';
 
 export interface TestFile {
@@ -55,13 +57,12 @@ export function padFile(file: TestFile, byteCount: number): TestFile {
 
 /** Taps the button that opens a system file dialog, and selects files in it. */
 export async function chooseFiles(
-  { page, phone }: Preview,
-  buttonName: string,
+  button: Locator,
   files: TestFile[],
 ): Promise<void> {
   const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    phone.tapButton(buttonName),
+    button.page().waitForEvent('filechooser'),
+    button.click(),
   ]);
   await fileChooser.setFiles(files);
 }

@@ -1,7 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import type { Language } from '../../dev/phone/deviceStore';
-import { API_URL } from './environment';
+import { API_URL, PHONE_START_TIME } from './environment';
 import { openPreview, type Preview } from './openPreview';
 
 interface Fixtures {
@@ -23,6 +23,18 @@ export const test = base.extend<Fixtures>({
   allowsFailedApiRequests: [false, { option: true }],
 
   locale: ({ language }, provide) => provide(language),
+
+  // Sets the preview's own clock. Playwright's clock would also replace the animation timers.
+  storageState: ({ baseURL }, provide) => {
+    const clockOffsetMs = PHONE_START_TIME.getTime() - Date.now();
+    const value = JSON.stringify({ state: { clockOffsetMs } });
+    return provide({
+      cookies: [],
+      origins: [
+        { origin: baseURL!, localStorage: [{ name: 'device', value }] },
+      ],
+    });
+  },
 
   watchErrors: async ({ allowsFailedApiRequests }, provide) => {
     const errors: string[] = [];

@@ -1,17 +1,22 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
 
 import { APPEARANCES, defineStateTests } from '../states/defineStateTests';
 import { test } from '../support/fixtures';
+import type { Preview } from '../support/openPreview';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
 
 /** Returns one line for each element of the app that has a serious or critical violation. */
-async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    // The default mode opens another page per run, which only cross-origin frames need.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .include(['iframe', 'html'])
-    .analyze();
+async function findSeriousViolations({ phone }: Preview): Promise<string[]> {
+  const violations = await phone.frame.locator('html').evaluate(async () => {
+    const results = await window.axe.run({ resultTypes: ['violations'] });
+    return results.violations;
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -21,12 +26,16 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
+test.beforeEach(async ({ context }) => {
+  await context.addInitScript(`if (window !== top) { ${axe.source} }`);
+});
+
 for (const appearance of APPEARANCES) {
   test.describe(`axe finds no serious violation in the ${appearance.colorScheme} theme`, () => {
     test.use(appearance);
 
-    defineStateTests(async ({ page }, stateName) => {
-      expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
+    defineStateTests(async (preview, stateName) => {
+      expect.soft(await findSeriousViolations(preview), stateName).toEqual([]);
     });
   });
 }

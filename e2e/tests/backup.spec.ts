@@ -30,7 +30,7 @@ test('a backup moves benefits, balances, reminders and images to a new phone', a
   await expect(phone.getRow('₩30,000 gift card')).toContainText('₩17,300 left');
 
   await phone.tapRow('Iced Americano Tall');
-  await phone.tapButton('Show the image full screen');
+  await phone.tapRow('Coupon image');
   await expect(phone.getImage('Coupon image')).toBeVisible();
   await expect.poll(() => scanScreen(secondPreview)).toEqual(['482190357716']);
 });

@@ -10,7 +10,7 @@ test.beforeEach(async ({ preview }) => {
   await panel.shareText('Product: Grocery card\nValid until 2027-03-31');
   await saveImport(preview);
   await phone.tapRow('Grocery card');
-  await phone.tapButton('Track a balance');
+  await phone.tapRow('Track a balance');
   await submitAmount(preview, '30000');
   await phone.tapButton('Use part');
 });

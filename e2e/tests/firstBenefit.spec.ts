@@ -34,9 +34,7 @@ test('a new user saves a pasted Korean message with three reminders', async ({
 
     await expect(phone.getField('Place of use')).toHaveValue('메이플커피');
     await expect(phone.getField('Coupon number')).toHaveValue('482190357717');
-    await expect(
-      phone.getButton('Expiry date, Mon, 18 Jan 2027'),
-    ).toBeVisible();
+    await expect(phone.getRow('Expiry date')).toContainText('Mon, 18 Jan 2027');
     await expect(phone.getText(/.Please check$/)).toHaveText([
       /^Title/,
       /^Place of use/,

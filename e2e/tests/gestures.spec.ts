@@ -28,7 +28,7 @@ test.describe('Fullscreen', () => {
     const { phone, panel } = preview;
     await signInWithSampleData(preview);
     await phone.tapRow('Iced Americano Tall');
-    await phone.tapButton('Show the image full screen');
+    await phone.tapRow('Coupon image');
     await expect(phone.getImage('Coupon image')).toBeVisible();
     await expect(panel.brightness).toHaveText('Maximum');
   });

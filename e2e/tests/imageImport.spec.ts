@@ -31,8 +31,9 @@ for (const coupon of COUPONS) {
     await expect(phone.getField('Coupon number')).toHaveValue('730418265590');
     await phone.tapButton('Save');
 
-    await expect(phone.getRow(coupon.title)).toHaveAccessibleName(
-      `${coupon.title}, ${coupon.place}, expires in 82 days, Until Wed, 31 Mar`,
+    await expect(phone.getRow(coupon.title)).toHaveText(
+      `${coupon.place} ${coupon.title} Until Wed, 31 Mar D-82`,
+      { useInnerText: true },
     );
   });
 }

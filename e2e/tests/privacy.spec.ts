@@ -49,7 +49,7 @@ test('a run from sign-in to archive calls only the sign-in API', async ({
   await pickScreenshots(preview, [await drawCouponFile(preview)]);
   await saveImport(preview);
   await phone.tapRow('Caramel latte');
-  await phone.tapButton('Show the image full screen');
+  await phone.tapRow('Coupon image');
   await phone.tapButton('Close');
   await phone.tapButton('Mark as used');
   await phone.tapTab('Archive');

@@ -18,7 +18,7 @@ test('Archive search finds part of a coupon number', async ({ preview }) => {
 
   await searchBenefits(preview, '5294 6671');
 
-  await expect(phone.getButton(/, Used /)).toHaveText([/Large pizza/]);
+  await expect(phone.getButton(/ Used /)).toHaveText([/Large pizza/]);
 });
 
 test.describe('in Korean', () => {
@@ -27,6 +27,6 @@ test.describe('in Korean', () => {
   test('search matches initial consonants', async ({ preview }) => {
     await searchBenefits(preview, 'ㅂㅂㅅㄴㅁ');
 
-    await expect(preview.phone.getButton(/까지$/)).toHaveText([/별빛시네마/]);
+    await expect(preview.phone.getRow('까지')).toHaveText([/별빛시네마/]);
   });
 });
