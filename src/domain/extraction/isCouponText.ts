@@ -21,7 +21,7 @@ const OTHER_MESSAGE = joinPatterns(
   // A sign-in code: "인증번호 [730194]"
   /인증 ?(?:번호|코드)\D{0,6}\d{4,8}(?![ -]?\d)|본인 ?(?:확인|인증)|\b(?:verification|sign-?in|log-?in|one-time|authentication|confirmation|reset|2fa) (?:pass)?code|\bsecurity code is|\byour \w+ code is:? \d{4,8}\b|\b(?:otp|passcode)\b|\b(?:never|not|don't) share/,
   // A payment or bill: "일시불"
-  /일시불|승인 ?(?:번호|취소)|영수증|청구 ?금액|납부|[입출]금|자동 ?이체|결제 ?예정|\b(?:subtotal|(?:amount|payment|balance|total) due|is due|your bill|statement|invoice|direct debit|was charged|auto-?renew|renews|renewal|payment method|overdue|trial (?:ends|expires)|parking session)/,
+  /일시불|승인 ?(?:번호|취소)|영수증|청구 ?금액|납부|[입출송]금|이체|받는 ?계좌|결제 ?예정|\b(?:subtotal|(?:amount|payment|balance|total) due|is due|your bill|statement|invoice|direct debit|was charged|auto-?renew|renews|renewal|payment method|overdue|trial (?:ends|expires)|parking session)/,
   // A delivery: "운송장"
   /송장|택배|배송 ?(?:완료|출발|예정)|\b(?:tracking|has shipped|out for delivery|your (?:parcel|package)|ready for (?:pickup|collection))\b/,
   // An appointment, a trip or a document: "boarding pass"
@@ -42,7 +42,9 @@ export function isCouponText(
 ): boolean {
   const hasExpiryLabel = hasLabel(parsed, ['expiry', 'updatedExpiry']);
   const hasCouponLayout =
-    hasExpiryLabel && expiry && hasLabel(parsed, ['title', 'code']);
+    hasExpiryLabel &&
+    expiry &&
+    (hasLabel(parsed, ['title', 'code']) || (code && parsed.chains.length > 0));
   if (hasCouponLayout || COUPON_WORD.test(parsed.maskedText)) {
     return true;
   }

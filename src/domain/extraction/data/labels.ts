@@ -87,7 +87,7 @@ export const LABELS: Record<LabelKind, LabelGroup> = {
     distinct: `변경된 유효 기간, 변경 유효 기간, 변경 후 유효 기간, 연장된 유효 기간, 연장 유효 기간,
       연장 후 유효 기간, 새 유효 기간, 변경된 만료일, 연장된 만료일, 연장 후 만료일,
       new expiry, new expiry date, new expiration, new expiration date`,
-    common: '변경 후, 연장 후',
+    common: '변경 후, 연장 후, 연장 완료',
   },
   registrationDeadline: {
     distinct:

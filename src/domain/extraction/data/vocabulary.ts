@@ -59,7 +59,7 @@ export const PRODUCT = joinPatterns(
 
 // "GIFT VOUCHER" or "모바일 교환권", which fit any coupon
 export const GENERIC_NAME =
-  /^(?:(?:(?:digital|e-?) ?)?gift ?(?:card|voucher|certificate)|rewards?|coupon|voucher|(?:(?:모바일|[이본e]|문자|해당|아래) ?)?(?:쿠폰|기프티콘|교환권))$/i;
+  /^(?:(?:(?:digital|e-?) ?)?gift ?(?:card|voucher|certificate)|rewards?|coupon|voucher|(?:(?:모바일|[이본e]|문자|해당|아래) ?)?(?:쿠폰|기프티콘|교환권)|(?:\d\+\d )?(?:증정품|사은품|행사 ?상품))$/i;
 
 // "(광고)" or "[Web발신]"
 export const MESSAGE_MARKER = /\(광고\)|발신\]/;

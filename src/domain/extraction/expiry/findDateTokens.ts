@@ -20,7 +20,7 @@ export interface DateToken extends TextRange {
 const CONTEXT_LENGTH = 48;
 // ".(금) 23시 59분" or " at 11:59pm PT"
 const WEEKDAY_AND_TIME =
-  /^(?:\.? ?\( ?([일월화수목금토]|sun|mon|tue|wed|thu|fri|sat)[a-z요일.]{0,6} ?\)| ([일월화수목금토])요일)?(?:,? ?(?:at |오전 ?|오후 ?|밤 ?|낮 ?|저녁 ?)?(?:\d\d?(?:(?::\d\d){1,2}(?: ?[ap]m)?| ?[ap]m|시(?: ?\d\d?분)?)(?: [A-Z]{1,3}T\b)?|자정|정오))?/i;
+  /^(?:\.? ?\( ?([일월화수목금토]|sun|mon|tue|wed|thu|fri|sat)[a-z요일.]{0,6} ?\)| ([일월화수목금토])요일)?(?:[,)]? ?(?:at |오전 ?|오후 ?|밤 ?|낮 ?|저녁 ?)?(?:\d\d?(?:(?::\d\d){1,2}(?: ?[ap]m)?| ?[ap]m|시(?: ?\d\d?분)?)(?: [A-Z]{1,3}T\b)?|자정|정오))?/i;
 // "Wednesday, " before a date
 const LEADING_WEEKDAY =
   /\b(sun|mon|tue|wed|thu|fri|sat)(?:s|rs?|nes|ur)?(?:day)?[.,]{0,2} (?:the )?$/i;

@@ -98,6 +98,15 @@ function resolveToken(
     : distinctDates;
 }
 
+/** An issue date, an e-mail header or a chat divider such as "2026년 12월 20일 일요일". */
+function isWritingDate({ weekday }: DateToken, role: DateRole): boolean {
+  return (
+    role === 'issue' ||
+    role === 'message' ||
+    (role === 'standalone' && weekday !== undefined)
+  );
+}
+
 /** Returns each date of the text with its role, in text order. */
 export function findDates(
   parsed: ParsedText,
@@ -106,7 +115,7 @@ export function findDates(
   const tokens = findDateTokens(parsed, today);
   const provenOrder = findProvenOrder(parsed.maskedText, tokens);
   const mentions: DateMention[] = [];
-  let issueDate: CalendarDate | undefined;
+  let writingDate: CalendarDate | undefined;
   tokens.forEach((token, index) => {
     const role = getDateRole(parsed, tokens, index);
     if (!role) {
@@ -120,11 +129,16 @@ export function findDates(
     const dates = resolveToken(
       token,
       provenOrder,
-      rangeStart ?? issueDate ?? today,
+      rangeStart ?? writingDate ?? today,
     );
     const isYearInferred = token.readings[0].year === undefined && !rangeStart;
-    if (role === 'issue' && !isYearInferred && dates.length === 1) {
-      issueDate ??= dates[0];
+    if (
+      isWritingDate(token, role) &&
+      !isYearInferred &&
+      dates.length === 1 &&
+      dates[0] <= today
+    ) {
+      writingDate = dates[0];
     }
     mentions.push({
       start: token.start,

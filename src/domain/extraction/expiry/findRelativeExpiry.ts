@@ -1,11 +1,12 @@
 import { add } from 'date-fns/add';
 import { getDay } from 'date-fns/getDay';
-import type { Duration } from 'date-fns';
 import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
 import { parseCalendarDate, toCalendarDate } from '../../dates';
 import { selectFirst } from '../text/patterns';
 import { parseWeekday } from './calendar';
+
+type Duration = Partial<Record<'days' | 'weeks' | 'months' | 'years', number>>;
 
 /** A period counts from the issue date, the others from the day of writing. */
 type RelativeKind = 'period' | 'countdown' | 'namedDay';
@@ -99,7 +100,7 @@ const RELATIVE_FORMATS: RelativeFormat[] = [
   {
     // "오늘 하루만" or "ends tonight"
     pattern:
-      /(?:오늘|금일) ?(?:단 ?하루|하루만|만(?![가-힣])|만료|소멸|(?:밤|자정|오후|\d)[^\n]{0,10}까지|까지)|\b(?:today|tonight) only|\b(?:ends?|expires?|until) (?:at )?(?:today|tonight|midnight(?! \w+day))/i,
+      /(?:오늘|금일) ?(?:단 ?하루|하루만|만(?![가-힣])|만료|소멸|(?:밤|자정|오후|\d)[^\n]{0,10}까지|까지)|\b(?:today|tonight) only|\b(?:ends?|expires?|(?<!open )until) (?:at )?(?:today|tonight|midnight(?! \w+day))/i,
     kind: 'namedDay',
     getDuration: () => ({ days: 0 }),
   },

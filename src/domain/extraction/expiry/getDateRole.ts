@@ -1,11 +1,13 @@
 import type { LabelKind } from '../data/labels';
 import type { ParsedText } from '../text/parseText';
 import {
+  ACCOUNT_EXPIRY_BEFORE,
   COUPON_SUBJECT,
   EXPIRY_AFTER,
   EXPIRY_BEFORE,
   ISSUE_AFTER,
   ISSUE_BEFORE,
+  NON_EXPIRY_BEFORE,
   OTHER_SUBJECT_AFTER,
   OTHER_SUBJECT_BEFORE,
   PAST_EXPIRY,
@@ -24,7 +26,7 @@ export type DateRole =
   | 'registrationDeadline'
   | 'deadline'
   | 'promotionEnd'
-  | 'pointsExpiry'
+  | 'accountExpiry'
   | 'standalone'
   | 'unknown'
   | 'start'
@@ -69,6 +71,8 @@ const ROLE_RULES: [DateRole, (context: DateContext) => boolean][] = [
     ({ labelKind, isFirstInValue, isDeadline }) =>
       labelKind === 'messageDate' && isFirstInValue && !isDeadline,
   ],
+  ['unrelated', ({ before }) => NON_EXPIRY_BEFORE.test(before)],
+  ['accountExpiry', ({ before }) => ACCOUNT_EXPIRY_BEFORE.test(before)],
   ['updatedExpiry', context => hasLabel(context, 'updatedExpiry')],
   [
     'labelledExpiry',
@@ -91,7 +95,7 @@ const ROLE_RULES: [DateRole, (context: DateContext) => boolean][] = [
   ],
   ['promotionEnd', context => hasLabel(context, 'promotionPeriod')],
   [
-    'pointsExpiry',
+    'accountExpiry',
     context => POINTS_SUBJECT.test(context.before) && hasExpiryCue(context),
   ],
   [

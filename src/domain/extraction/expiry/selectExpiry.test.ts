@@ -43,9 +43,35 @@ describe('expiry', () => {
     'Your points expire 12/31/2027. Take $5 off through 3/20/2027.',
     "Your voucher was due to expire on 5 March 2027. We've extended it to 20 March 2027.",
     '쿠폰을 3월 5일까지 다운로드 받고 3월 20일까지 사용하세요',
+    'Your voucher was set to end March 5, but now runs until March 20.',
+    'Your warranty expires on May 1, 2027. Take 10% off through March 20.',
+    'Membership valid until 31 December 2027. Offer ends 20 March 2027.',
+    '5천원 쿠폰 3월 20일까지\n포인트 소멸 예정일: 2027.12.31',
     '교환처 유효기간\n한솥 2027. 3. 20.\n등록일 2027. 3. 1.',
   ])('skips the date of something else in %j', text => {
     expect(extractFields(text).expiresOn).toBe('2027-03-20');
+  });
+
+  it.each([
+    '$10 off coupon. Not valid until March 9, 2027.',
+    'Your voucher cannot be used before March 9, 2027.',
+    'Your voucher can be used after March 9, 2027.',
+    'Voucher\nValid: 1 March 2027 onwards',
+    '쿠폰은 3월 15일까지는 사용할 수 없습니다',
+    '유효기간 2027.03.01 - 2027.0',
+    '3월 15일까지 가입하면 5천원 쿠폰을 드려요',
+    'Your coupon is valid for 30 days. Spring sale ends March 9.',
+    'Yesterday 3:12 PM\n20% off, today only',
+    '20% off. We are open until midnight!',
+  ])('finds no expiry in %j', text => {
+    expect(extractFields(text).expiresOn).toBeUndefined();
+  });
+
+  it.each([
+    'Date: Dec 20, 2026\nUse code SAVE20 by Dec 31',
+    '2026년 12월 20일 일요일\n이 쿠폰 12월 31일까지 써',
+  ])('takes the year from the date of the message in %j', text => {
+    expect(extractFields(text).expiresOn).toBe('2026-12-31');
   });
 
   it.each([

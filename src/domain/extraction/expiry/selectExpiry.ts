@@ -27,12 +27,16 @@ interface ExpiryRule {
 }
 
 const MAX_CANDIDATE_COUNT = 4;
+/** Allows for " 이내 (~" between a period and the date on which it ends. */
+const MAX_PERIOD_DATE_GAP = 12;
 const INFERRED_YEAR_CONFIDENCE = 0.5;
 const ANCHOR_ROLES: DateRole[] = ['issue', 'message', 'start'];
 const NON_EXPIRY_ROLES: DateRole[] = [...ANCHOR_ROLES, 'unrelated'];
 // "never expires"
 const NO_EXPIRY =
   /기[간한][은이 :]{0,3}(?:제한 ?)?없|무기한|\b(?:never|not|n['’]t) expire|\bno expir/i;
+// "Yesterday 3:12 PM" or "3일 전" above a message
+const PAST_TIMESTAMP = /^(?:yesterday|어제)|\d ?(?:d|days?) ago$|\d일 전$/im;
 // "당첨"
 const CONTEST = /응모|당첨|추첨|참여해 ?주/;
 
@@ -89,35 +93,48 @@ function countFromStatedDate({
     .map(toMention);
 }
 
-/** "Ends Sunday" in an undated text is the coming Sunday, unless it has expired. */
+/** "Ends Sunday" in an undated text is the coming Sunday, unless the text is from an earlier day. */
 function findNamedDay({
   parsed,
   mentions,
   today,
 }: ExpiryContext): DateMention[] {
   const expiry =
-    mentions.length === 0
+    mentions.length === 0 && !PAST_TIMESTAMP.test(parsed.text)
       ? findRelativeExpiry(parsed.maskedText, today)
       : undefined;
   return expiry?.kind === 'namedDay' ? [toMention(expiry)] : [];
 }
 
+/** Beside "valid for 30 days" or "never expires", a bare deadline belongs to something else. */
+function hasUndatedValidity({
+  parsed,
+  mentions,
+  today,
+}: ExpiryContext): boolean {
+  const period = findRelativeExpiry(parsed.maskedText, today);
+  const isPeriodUndated =
+    period?.kind === 'period' &&
+    !mentions.some(
+      ({ start }) =>
+        start >= period.end && start <= period.end + MAX_PERIOD_DATE_GAP,
+    );
+  return isPeriodUndated || NO_EXPIRY.test(parsed.text);
+}
+
 function findDeadlines(context: ExpiryContext): DateMention[] {
-  const deadlines = filterByRole(context, 'deadline');
-  return deadlines.length > 0 && NO_EXPIRY.test(context.parsed.text)
-    ? []
-    : deadlines;
+  const mentions = filterByRole(context, 'deadline');
+  return mentions.length > 0 && !hasUndatedValidity(context) ? mentions : [];
 }
 
 /** The end of a promotion counts only when the coupon has no period of its own. */
 function findPromotionEnd(context: ExpiryContext): DateMention[] {
-  const { parsed, today } = context;
   const mentions = filterByRole(context, 'promotionEnd');
   const isCouponPeriod =
     mentions.length > 0 &&
-    getSegments(parsed, 'expiry').length === 0 &&
-    !CONTEST.test(parsed.text) &&
-    !findRelativeExpiry(parsed.maskedText, today);
+    getSegments(context.parsed, 'expiry').length === 0 &&
+    !CONTEST.test(context.parsed.text) &&
+    !hasUndatedValidity(context);
   return isCouponPeriod ? mentions : [];
 }
 
@@ -142,7 +159,7 @@ const EXPIRY_RULES: ExpiryRule[] = [
   { confidence: 0.7, findMentions: countFromStatedDate },
   { confidence: 0.7, findMentions: findDeadlines },
   { confidence: 0.6, findMentions: findPromotionEnd },
-  createFirstMentionRule('pointsExpiry', 0.6),
+  createFirstMentionRule('accountExpiry', 0.6),
   { confidence: 0.6, findMentions: findStandaloneDates },
   { confidence: 0.4, findMentions: findNamedDay },
 ];

@@ -10,6 +10,7 @@ interface NamePatterns {
 const NAME = String.raw`[A-Z][\wÀ-ž'’+-]{0,20}(?:\.com|&[A-Z])?(?: (?:& |and |of |\+ )?[A-Z][\wÀ-ž'’+-]{0,20}){0,3}`;
 const BUSINESS_TYPE =
   'Airlines|Airways|Bakery|Bar|Barbers|Bistro|Books|Boutique|Brewery|Caf[eé]|Cinemas?|Deli|Diner|Grill|Gym|Hotel|Inn|Kitchen|Lounge|Market|Pharmacy|Pizzeria|Restaurant|Roasters|Salon|Spa|Studio';
+const STREET_TYPE = 'Ave|Avenue|Blvd|Dr|Drive|Lane|Ln|Rd|Road|St|Street|Way';
 
 export const KOREAN_NAME_PATTERNS: NamePatterns = {
   senders: [
@@ -58,6 +59,11 @@ export const ENGLISH_NAME_PATTERNS: NamePatterns = {
     new RegExp(
       String.raw`(?:© ?(?:20\d\d )?|\b[Tt]he (?=.{2,40} [Tt]eam\b))(${NAME})`,
       'g',
+    ),
+    // "Alder Goods Co." before the postal address in an e-mail footer
+    new RegExp(
+      String.raw`^(${NAME})(?<! Co| Inc| LLC| Ltd)(?:,? (?:Co|Inc|LLC|Ltd))?\.?(?:\n|, | [|·•] )\d{1,5} (?:[A-Z\d][\w.]{0,15} ){1,3}(?:${STREET_TYPE})\b`,
+      'gm',
     ),
     // "A thank-you from Juniper Home"
     new RegExp(

@@ -16,7 +16,7 @@ const CONTEXT_LENGTH = 48;
 
 // " with code" after "20% off sitewide"
 const ENGLISH_OFFER_END =
-  /[.!?,;:*](?!\d|co| get\b)|[\n\t(|]| [–—-] |[^ -~£€’é]| (?:with (?:the |promo |voucher |discount |coupon )?code|w(?=\/)|using|use|when|if|at|until|till|through|thru|now|today|tonight|this|is|are|has|expires?|ends?|valid|before|by|from|code|just|and get|on us|to (?:use|spend|help|say|thank|celebrate|make|welcome)|as (?:a|our)|because|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d+)\b/i;
+  /[.!?,;:*](?!\d|co| get\b)|[\n\t(|]| [–—-] |[^ -~£€’é]| (?:with (?:the |promo |voucher |discount |coupon )?code|w(?=\/)|using|use|when|if|at|until|till|through|thru|now|today|tonight|this|is|are|has|expires?|ends?|valid|before|by|from|code|just|and get|on us|to (?:use|spend|help|say|thank|celebrate|make|welcome|your (?:account|wallet|card))|as (?:a|our)|because|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d+)\b/i;
 
 const ENGLISH_OFFERS = [
   // "$50.00 Bookhaven gift card"

@@ -27,7 +27,10 @@ const WRAP_RULES: WrapRule[] = [
     next: /^(?:your|any|all|every\w*|sitewide|select\w*|orders)\b[^.]{0,30}$/i,
   },
   // "모바일 금액권", then "3,000원"
-  { line: /^\D+(?:권|카드)$/, next: /^\d[\d,만천]{0,8} ?원권?$/ },
+  {
+    line: /^\D+(?:권|카드)$/,
+    next: /^\d[\d,만천]{0,8} ?원권?(?: ?\(.{1,16}\))?$/,
+  },
   // "한우불고기버거 세", then "트", "1.25L" or "2잔"
   {
     line: /^(?=.{10}).*[가-힣)]$/,
