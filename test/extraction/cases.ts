@@ -11,7 +11,14 @@ export interface ExtractionCase {
   expected: Partial<Record<ExtractedField, string | (string | null)[] | null>>;
 }
 
-export const CASE_SETS = ['core', 'round1', 'round2', 'round3', 'round4'];
+export const CASE_SETS = [
+  'core',
+  'round1',
+  'round2',
+  'round3',
+  'round4',
+  'round5',
+];
 
 export function loadCases(setName: string): ExtractionCase[] {
   const path = join(__dirname, '../fixtures/extraction', `${setName}.jsonl`);

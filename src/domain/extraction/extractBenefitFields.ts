@@ -25,6 +25,7 @@ function selectNames(
   }
   const productLines = findProductLines(parsed, {
     labelledPlace,
+    labelledTitle,
     code,
     expiry,
   });

@@ -39,13 +39,16 @@ const CODE_CUE =
   /(?<!(?:zip|post|postal|area|qr|dress|error|sort|tracking|booking|confirmation|security|style|item|product) )\b(?:promo|bar|e)?code\b|\b(?:register|checkout|till|counter|cashier):|(?<!상품 ?|QR ?)코드/gi;
 // "coupon #" or "Enter", which also precede ordinary capitalized words
 const WEAK_CODE_CUE =
-  /\b(?:[Cc]oupon|[Vv]oucher|[Pp]romo|[Cc]ertificate|[Uu]se|[Ee]nter|[Aa]pply|[Qq]uote(?: ref(?:erence)?)?|[Mm]ention|COUPON(?= ?#))\b(?!\n)|\boff [a-z ]{0,24}:|(?:쿠폰|(?<![가-힣] ?)번호)(?=[^\n]{0,16}\d)/g;
+  /\b(?:[Cc]oupon|[Vv]oucher|[Pp]romo|[Cc]ertificate|[Uu]se|[Ee]nter|[Aa]pply|[Qq]uote(?: ref(?:erence)?)?|[Mm]ention|COUPON(?= ?#))\b(?!\n)|\boff [a-z ]{0,24}:|(?:쿠폰|(?<![가-힣] ?)번호)(?=[^\nA-Za-z]{0,16}[A-Za-z-]{0,16}\d)/g;
 // "SAVE20 at checkout" or "[WELCOME] 입력"
 const CODE_BEFORE_CUE =
   /(?<![\w-])([A-Z][A-Z\d-]{3,30})["'”’\])]?(?: at (?:the )?checkout|[을를]? ?(?:입력|등록))/;
 // "QX7M-4TRB9K-W2HD", "SPRING20" or "M 482 917" on a line of its own
 const CODE_LINE =
   /^((?=[A-Z-]{0,30}\d)(?=[\d-]{0,30}[A-Z])[A-Z\d][A-Z\d-]{5,40}|[A-Z]{1,2} ?\d{3} \d{3})(?:\s(?:Copy|COPY|복사).{0,6})?$/;
+// "쿠폰 코드: 봄맞이할인", but not an instruction such as "자동적용"
+const KOREAN_WORD_CODE =
+  /코드 ?: ?(?!.{0,12}(?:없|필요|자동|별도|추후|확인|참[조고]|발[송급]|안내|문의|첨부|하단|아래))([가-힣][가-힣A-Z\d]{2,15})$/m;
 
 const NON_CODE_NUMBER = joinPatterns(
   // "010-0000-0000", "020 7946 0123" or "0800000000"
@@ -54,8 +57,8 @@ const NON_CODE_NUMBER = joinPatterns(
   /^(?:1[568]\d\d[ -]?\d{4}|(?:1[ -])?\d{3}[ -]\d{3}[ -]\d{4}|1[38]00 \d{3} \d{3})$/,
   // A bank account: "123456-01-234567" or "110-123-456789"
   /^(?:\d{3,6}-\d{2,3}-\d{6,7}|\d{3}-\d{6}-\d\d-\d{3})$/,
-  // A business number "000-00-00000", a ZIP+4 code or "20270305"
-  /^(?:\d{3}-\d\d-\d{5}|\d{5}-\d{4}|20[23]\d(?:0\d|1[0-2])[0-3]\d)$/,
+  // A business number "000-00-00000", a ZIP+4 code, "2027" or "20270305"
+  /^(?:\d{3}-\d\d-\d{5}|\d{5}-\d{4}|20[23]\d(?:(?:0\d|1[0-2])[0-3]\d)?)$/,
 );
 // "Order #" or "문의 " before a number
 const OTHER_NUMBER_CUE =
@@ -157,6 +160,7 @@ export function selectCode(
     findCodeInSentence(parsed) ??
     findLongestDigitRun(parsed, dates) ??
     findCodeLine(parsed) ??
+    matchSpan(createSpan(parsed.maskedText), KOREAN_WORD_CODE) ??
     // A short PIN mostly accompanies a card number, so it is the last choice.
     findSecondaryCode(parsed, 0)
   );

@@ -13,6 +13,10 @@ export const ISSUER = joinPatterns(
 export const SPONSOR =
   /(?:카드|은행|뱅크|증권|보험|생명|화재|페이|멤버십|멤버스|텔레콤|유플러스|리서치|복지몰|캐쉬백)$|^(?:SKT?|KT|LG ?U\+?|U\+|T ?day|토스|네이버|11번가|[G지]마켓|옥션|쿠팡|티몬|위메프|O2|EE|Vodafone|T-Mobile|Verizon|Telstra|Optus)(?![a-z가-힣])/i;
 
+/** The last word of a name such as "Corner Cafe", as a pattern source. */
+export const BUSINESS_TYPE =
+  'Airlines|Airways|Bakery|Bar|Barbers|Bistro|Books|Boutique|Brewery|Caf[eé]|Cinemas?|Deli|Diner|Grill|Gym|Hotel|Inn|Kitchen|Lounge|Market|Pharmacy|Pizzeria|Restaurant|Roasters|Salon|Spa|Studio';
+
 /** Text of the phone or the app around a coupon. */
 export const SCREEN_TEXT = joinPatterns(
   // A status bar or a timestamp: "SKT 4:07", "LTE 62%"

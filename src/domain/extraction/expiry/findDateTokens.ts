@@ -15,6 +15,8 @@ export interface DateToken extends TextRange {
   weekday?: number;
   /** The offset after the weekday and time that follow the date. */
   suffixEnd: number;
+  /** True when the previous token starts a range that this one ends. */
+  isRangeEnd: boolean;
 }
 
 const CONTEXT_LENGTH = 48;
@@ -27,11 +29,16 @@ const LEADING_WEEKDAY =
 // "–19, 2027" after "Sept. 9", or " ~ 15일" after "3월 1일"
 const DAY_ONLY_RANGE_END =
   /^( ?[~–-] ?| ?부터 | (?:to|through|thru) )(\d\d?)(?:일|st|nd|rd|th|(?![\d%A-Za-z가-힣]|[:./,-]\d| ?[%월]| (?:off|days?|[ap]m)\b))(?:,? (20\d\d))?/;
+// " ~ ", "(발행일) → " or " through 11:59pm ET Sunday, "
+const RANGE_SEPARATOR =
+  /^\.?(?: ?\([^()]{1,8}\))?\s?(?:[~–—ㅡ―→=_>^-]{1,2}|부터\s?~?|에서|to|through|thru|until|till?)\s?(?:\d\d?(?::\d\d)? ?[ap]\.?m\.?(?: [a-z]{1,3}t)?(?: on)? )?(?:[a-z]{3,6}day,? |(?:sun|mon|tue|wed|thu|fri|sat)[.,]? )?$/i;
+// " and " after "between 1 March"
+const BETWEEN_RANGE = /\bbetween .{4,24} and $/i;
 // "CVV"
 const PAYMENT_CARD =
   /\b(?:cv[vc]2?|mm ?\/ ?yy|(?:visa|mastercard) (?:e?gift|prepaid|reward)|prepaid (?:visa|mastercard))\b/i;
 
-type DateMatch = Omit<DateToken, 'weekday' | 'suffixEnd'>;
+type DateMatch = Pick<DateToken, 'start' | 'end' | 'readings' | 'needsCue'>;
 
 function createToken(
   text: string,
@@ -49,6 +56,7 @@ function createToken(
     needsCue,
     weekday: weekdayName ? parseWeekday(weekdayName) : undefined,
     suffixEnd: end + (suffix?.[0].length ?? 0),
+    isRangeEnd: false,
   };
 }
 
@@ -69,6 +77,28 @@ function findDayOnlyRangeEnd(
     readings: [{ year, month: readings[0].month, day: Number(match[2]) }],
     needsCue: true,
   });
+}
+
+function isDateRange(
+  text: string,
+  first: DateToken,
+  second: DateToken,
+): boolean {
+  if (second.start - first.suffixEnd > CONTEXT_LENGTH) {
+    return false;
+  }
+  const separator = text.slice(first.suffixEnd, second.start);
+  // Text recognition often drops the tilde between two full dates.
+  const isTildeMissing =
+    (separator === ' ' || separator === '\t') &&
+    !first.needsCue &&
+    !second.needsCue;
+  return (
+    isTildeMissing ||
+    RANGE_SEPARATOR.test(separator) ||
+    (separator === ' and ' &&
+      BETWEEN_RANGE.test(getTextBefore(text, second.start, CONTEXT_LENGTH)))
+  );
 }
 
 function matchDateFormats(text: string, context: FormatContext): DateMatch[] {
@@ -102,11 +132,19 @@ export function findDateTokens(
     currentYear: getYearNumber(today),
     currentMonth: getMonthNumber(today),
   };
-  const tokens = matchDateFormats(text, context).map(match =>
+  const formatTokens = matchDateFormats(text, context).map(match =>
     createToken(text, match),
   );
-  return removeOverlaps([
-    ...tokens,
-    ...selectAll(tokens, token => findDayOnlyRangeEnd(text, token)),
+  const tokens = removeOverlaps([
+    ...formatTokens,
+    ...selectAll(formatTokens, token => findDayOnlyRangeEnd(text, token)),
   ]);
+  for (let index = 1; index < tokens.length; index++) {
+    tokens[index].isRangeEnd = isDateRange(
+      text,
+      tokens[index - 1],
+      tokens[index],
+    );
+  }
+  return tokens;
 }

@@ -7,7 +7,6 @@ import { selectAll } from '../text/patterns';
 import { createCalendarDate, getYearNumber } from './calendar';
 import type { DateParts } from './dateParts';
 import { findDateTokens, type DateToken } from './findDateTokens';
-import { isDateRange } from './getDateContext';
 import { getDateRole, type DateRole } from './getDateRole';
 
 export interface DateMention extends TextRange {
@@ -48,16 +47,11 @@ function inferDate(
 }
 
 /** "25/03/2027" proves that the other dates of its text are day-first. */
-function findProvenOrder(
-  text: string,
-  tokens: DateToken[],
-): DateParts['order'] {
+function findProvenOrder(tokens: DateToken[]): DateParts['order'] {
   const certainTokens = tokens.filter(
     (token, index) =>
       token.readings.length > 1 &&
-      (!token.needsCue ||
-        isDateRange(text, token, tokens[index + 1]) ||
-        isDateRange(text, tokens[index - 1], token)),
+      (!token.needsCue || token.isRangeEnd || tokens.at(index + 1)?.isRangeEnd),
   );
   const orders = selectAll(certainTokens, ({ readings }) => {
     const possibleReadings = readings.filter(({ month }) => month <= 12);
@@ -113,7 +107,7 @@ export function findDates(
   today: CalendarDate,
 ): DateMention[] {
   const tokens = findDateTokens(parsed, today);
-  const provenOrder = findProvenOrder(parsed.maskedText, tokens);
+  const provenOrder = findProvenOrder(tokens);
   const mentions: DateMention[] = [];
   let writingDate: CalendarDate | undefined;
   tokens.forEach((token, index) => {
@@ -122,10 +116,10 @@ export function findDates(
       return;
     }
     const previous = mentions.at(-1);
-    const isRangeEnd =
-      index > 0 && isDateRange(parsed.maskedText, tokens[index - 1], token);
     const rangeStart =
-      isRangeEnd && !previous?.isYearInferred ? previous?.dates[0] : undefined;
+      token.isRangeEnd && !previous?.isYearInferred
+        ? previous?.dates[0]
+        : undefined;
     const dates = resolveToken(
       token,
       provenOrder,

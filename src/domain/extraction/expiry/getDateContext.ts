@@ -1,7 +1,7 @@
 import type { LabelKind } from '../data/labels';
 import type { ParsedText } from '../text/parseText';
 import { findMatches } from '../text/patterns';
-import { findRangeAt, getTextBefore } from '../text/spans';
+import { findRangeAt } from '../text/spans';
 import { DEADLINE_AFTER, DEADLINE_BEFORE, FILLER } from './dateCues';
 import type { DateToken } from './findDateTokens';
 
@@ -21,38 +21,11 @@ export interface DateContext {
 }
 
 const CONTEXT_LENGTH = 80;
-// " ~ ", "(발행일) → " or " through 11:59pm ET Sunday, "
-const RANGE_SEPARATOR =
-  /^\.?(?: ?\([^()]{1,8}\))?\s?(?:[~–—ㅡ―→=_>^-]{1,2}|부터\s?~?|에서|to|through|thru|until|till?)\s?(?:\d\d?(?::\d\d)? ?[ap]\.?m\.?(?: [a-z]{1,3}t)?(?: on)? )?(?:[a-z]{3,6}day,? |(?:sun|mon|tue|wed|thu|fri|sat)[.,]? )?$/i;
-// " and " after "between 1 March"
-const BETWEEN_RANGE = /\bbetween .{4,24} and $/i;
 // ". " before a capital letter, or a line break that does not wrap a sentence
 const SENTENCE_BREAK =
   /[.!?] (?=[A-Z가-힣])(?<!(?:\b[Ee]xp|EXP|[ap]\.m)\. )|\n(?!까지|지 )(?<!(?:\b(?:until|till|through|thru|by|before|ends|[Ee]xpires?|on|to|valid)|~)\n)/g;
 // "a"
 export const LETTER = /[A-Za-z가-힣]/;
-
-export function isDateRange(
-  text: string,
-  first?: DateToken,
-  second?: DateToken,
-): boolean {
-  if (!first || !second || second.start - first.suffixEnd > CONTEXT_LENGTH) {
-    return false;
-  }
-  const separator = text.slice(first.suffixEnd, second.start);
-  // Text recognition often drops the tilde between two full dates.
-  const isTildeMissing =
-    (separator === ' ' || separator === '\t') &&
-    !first.needsCue &&
-    !second.needsCue;
-  return (
-    isTildeMissing ||
-    RANGE_SEPARATOR.test(separator) ||
-    (separator === ' and ' &&
-      BETWEEN_RANGE.test(getTextBefore(text, second.start, CONTEXT_LENGTH)))
-  );
-}
 
 function getFirstSentence(text: string): string {
   const index = text.search(SENTENCE_BREAK);
@@ -71,8 +44,7 @@ export function getDateContext(
 ): DateContext {
   const token = tokens[index];
   const nextToken = tokens.at(index + 1);
-  const isRangeEnd =
-    index > 0 && isDateRange(maskedText, tokens[index - 1], token);
+  const { isRangeEnd } = token;
   const firstIndex = isRangeEnd ? index - 1 : index;
   const { start } = tokens[firstIndex];
 
@@ -102,7 +74,7 @@ export function getDateContext(
     before,
     after,
     labelKind: isInLabelSentence ? segment?.kind : undefined,
-    isRangeStart: isDateRange(maskedText, token, nextToken),
+    isRangeStart: nextToken?.isRangeEnd ?? false,
     isRangeEnd,
     isDeadline:
       isRangeEnd || DEADLINE_BEFORE.test(before) || DEADLINE_AFTER.test(after),

@@ -1,3 +1,5 @@
+import { BUSINESS_TYPE } from '../data/vocabulary';
+
 /** Capture group 1 of each pattern is the name. Each list is in order of precedence. */
 interface NamePatterns {
   senders: RegExp[];
@@ -8,8 +10,6 @@ interface NamePatterns {
 
 // "Harbor & Pine" or "Bank of Leeds"
 const NAME = String.raw`[A-Z][\wÀ-ž'’+-]{0,20}(?:\.com|&[A-Z])?(?: (?:& |and |of |\+ )?[A-Z][\wÀ-ž'’+-]{0,20}){0,3}`;
-const BUSINESS_TYPE =
-  'Airlines|Airways|Bakery|Bar|Barbers|Bistro|Books|Boutique|Brewery|Caf[eé]|Cinemas?|Deli|Diner|Grill|Gym|Hotel|Inn|Kitchen|Lounge|Market|Pharmacy|Pizzeria|Restaurant|Roasters|Salon|Spa|Studio';
 const STREET_TYPE = 'Ave|Avenue|Blvd|Dr|Drive|Lane|Ln|Rd|Road|St|Street|Way';
 
 export const KOREAN_NAME_PATTERNS: NamePatterns = {
@@ -49,7 +49,10 @@ export const ENGLISH_NAME_PATTERNS: NamePatterns = {
       'g',
     ),
     // "Serenity Day Spa" on a line of its own
-    new RegExp(String.raw`^(${NAME} (?:${BUSINESS_TYPE}))$`, 'gm'),
+    new RegExp(
+      String.raw`^(${NAME} (?:${BUSINESS_TYPE}|${BUSINESS_TYPE.toUpperCase()}))$`,
+      'gm',
+    ),
     // "Bookhaven gift card" or "your next TiffinBox order"
     new RegExp(
       String.raw`\b(${NAME}) (?:(?:e-?)?[Gg]ift ?(?:[Cc]ard|[Vv]oucher|[Cc]ertificate)|(?:travel )?voucher|coupon|order\b|purchase|app\b|stores?\b|account|reward)`,
@@ -67,11 +70,13 @@ export const ENGLISH_NAME_PATTERNS: NamePatterns = {
     ),
     // "A thank-you from Juniper Home"
     new RegExp(
-      String.raw`\b(?:at|from|(?:voucher|card|certificate) (?:for|to)|[Ww]elcome to|joining|choosing|visiting|(?:shopping|dining) with|[Ii]t['’]s(?= .{2,30}(?:${BUSINESS_TYPE}))|at the) (${NAME})`,
+      String.raw`\b(?:at|(?<![Ll]ove |wishes )from|(?:voucher|card|certificate) (?:for|to)|[Ww]elcome to|joining|choosing|visiting|(?:shopping|dining) with|[Ii]t['’]s(?= .{2,30}(?:${BUSINESS_TYPE}))|at the) (${NAME})`,
       'g',
     ),
   ],
   weakPhrases: [
+    // "Rosa's Bakery" in a sentence
+    new RegExp(String.raw`\b(${NAME} (?:${BUSINESS_TYPE}))\b`, 'g'),
     // "- Wick & Wax" at the end of a message
     new RegExp(String.raw`\s[–—-] ?(${NAME})$`, 'g'),
     // "Love, Gorman"

@@ -25,6 +25,7 @@ describe('place', () => {
   it.each([
     '[기프티쇼] 쿠폰이 도착했습니다.',
     'Reminder: your 20% off coupon is waiting',
+    '김민수\n상품명: 라떼\n쿠폰번호: 1234 5678 9012',
     'Boots are 40% off this week',
   ])('finds none in %j', text => {
     expect(extractFields(text).place).toBeUndefined();

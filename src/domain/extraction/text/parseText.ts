@@ -1,6 +1,7 @@
 import type { LabelKind } from '../data/labels';
 import { findChains, HANGUL } from './findChains';
 import { normalizeText } from './normalizeText';
+import { isHangulCode } from './phraseIndex';
 import { repairDigits } from './repairDigits';
 import { createSpan, MASK_CHARACTER, type Span } from './spans';
 import {
@@ -39,7 +40,7 @@ function isKoreanText(text: string): boolean {
     const code = text.charCodeAt(index);
     // Only lowercase letters count: codes and logos are uppercase in any language.
     letterCount += Number(code >= 0x61 && code <= 0x7a);
-    syllableCount += Number(code >= 0xac00 && code <= 0xd7a3);
+    syllableCount += Number(isHangulCode(code));
   }
   return letterCount < syllableCount * MAX_LETTERS_PER_SYLLABLE;
 }

@@ -12,6 +12,8 @@ export const MASK_CHARACTER = '\ufffc';
 const VALUE_START = /[0-9A-Za-zÀ-ÖØ-öø-ž가-힣一-龥([$£€₩]/;
 // "%" in "할인 20% /"
 const VALUE_END = /[0-9A-Za-zÀ-ÖØ-öø-ž가-힣一-龥)\]%]/;
+// "5"
+const DIGIT = /\d/;
 
 export function createSpan(text: string, start = 0): Span {
   return { text, start, end: start + text.length };
@@ -35,6 +37,10 @@ export function trimSpan(span: Span): Span {
   let to = span.text.length;
   while (to > from && !VALUE_END.test(span.text[to - 1])) {
     to--;
+  }
+  // The plus sign of "$25+" is part of the amount.
+  if (span.text[to] === '+' && DIGIT.test(span.text[to - 1])) {
+    to++;
   }
   return to - from === span.text.length ? span : sliceSpan(span, from, to);
 }

@@ -32,8 +32,8 @@ const QUOTE_OR_NOTE =
 // "2027.03.05", "1234 5678" or "080-000-0000"
 const DATE_OR_NUMBER =
   /\d{3}[ -]{0,3}\d{4}|\d\d[./]\d\d?[./]\d|\d월 ?\d|\d까지|[a-z\d],? 20\d\d$/;
-// "생일 축하해요 세트"
-const GREETING_PRODUCT = /^.{1,14} (?:세트|케이크)/;
+// "생일 축하해요 세트" or "힘내세요 (라떼 2잔)"
+const GREETING_PRODUCT = /^.{1,14}(?: 세트| 케이크|\(.{2,24}(?:\+|\d잔))/;
 const NON_PRODUCT_PATTERNS = [
   DATE_OR_NUMBER,
   SCREEN_TEXT,

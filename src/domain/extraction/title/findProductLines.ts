@@ -1,4 +1,10 @@
-import { DISCOUNT, PRODUCT, SENTENCE, SPONSOR } from '../data/vocabulary';
+import {
+  DISCOUNT,
+  GENERIC_NAME,
+  PRODUCT,
+  SENTENCE,
+  SPONSOR,
+} from '../data/vocabulary';
 import type { ParsedText } from '../text/parseText';
 import { findRangeAt, type Span } from '../text/spans';
 import { findHeadings, type Heading } from './findHeadings';
@@ -8,6 +14,13 @@ import { joinWrappedHeadings } from './joinWrappedHeadings';
 export interface ProductLines {
   brand?: Span;
   title?: Span;
+}
+
+interface KnownFields {
+  labelledPlace?: Span;
+  labelledTitle?: Span;
+  code?: Span;
+  expiry?: Span;
 }
 
 interface Layout {
@@ -83,23 +96,27 @@ function isBrandName({ text }: Span): boolean {
   );
 }
 
-/** A message or a notification starts with the sender's name above a sentence. */
-function isSenderLine({ lines }: ParsedText, heading: Heading): boolean {
+/**
+ * A lone heading is the brand above a sentence, as in a notification, or above
+ * "Gift Certificate" when a label names the product.
+ */
+function isBrandHeading(
+  { lines }: ParsedText,
+  heading: Heading,
+  labelledTitle?: Span,
+): boolean {
   const nextLine = lines.at(heading.lineIndex + 1);
   return (
     isBrandName(heading) &&
     nextLine?.labels.length === 0 &&
-    SENTENCE.test(nextLine.text)
+    (SENTENCE.test(nextLine.text) ||
+      (labelledTitle !== undefined && GENERIC_NAME.test(nextLine.text)))
   );
 }
 
 export function findProductLines(
   parsed: ParsedText,
-  {
-    labelledPlace,
-    code,
-    expiry,
-  }: { labelledPlace?: Span; code?: Span; expiry?: Span },
+  { labelledPlace, labelledTitle, code, expiry }: KnownFields,
 ): ProductLines {
   const headings = joinWrappedHeadings(
     parsed,
@@ -132,7 +149,7 @@ export function findProductLines(
       )
       .at(-1);
   const brand = brandLine?.brand ?? lineAbove;
-  return title && !brand && isSenderLine(parsed, title)
+  return title && !brand && isBrandHeading(parsed, title, labelledTitle)
     ? { brand: title }
     : { brand, title };
 }

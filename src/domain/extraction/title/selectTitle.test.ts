@@ -18,6 +18,9 @@ describe('title', () => {
     ['감사 선물로 스타벅스 아메리카노 Tall을 보내드립니다.', '아메리카노 Tall'],
     ['Starbucks Rewards\nBirthday Reward\nExpires 3/14/27', 'Birthday Reward'],
     ['20% OFF\nYOUR NEXT ORDER\nCode: SAVE20', '20% OFF YOUR NEXT ORDER'],
+    ['FREE\nLarge Fries\nExpires 3/20/27', 'FREE Large Fries'],
+    ['$5 OFF\nCorner Cafe\nExpires 3/20/27', '$5 OFF'],
+    ['할리스\n힘내세요 (라떼 2잔)\n9911 2233 4455', '힘내세요 (라떼 2잔)'],
     ['Subway: BOGO Footlong w/ code FLBOGO thru 3/21', 'BOGO Footlong'],
   ])('reads %j as %s', (text, expected) => {
     expect(extractFields(text).title).toBe(expected);

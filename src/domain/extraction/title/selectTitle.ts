@@ -29,10 +29,10 @@ const WRAPPED_REMAINDER =
 // "[본죽] " or "메가MGC커피_" around the place at the start of a title
 const PLACE_SUFFIX = /^(?:[\])] ?|[_ ])/;
 const LEADING_CLAUSE = joinPatterns(
-  // "이 문자를 보여주시면 "
-  /^.{2,40}(?:시면|하면|(?:구매|주문|결제|방문|제시) ?시|님께|분께|[가-힣]!) (?=.{4})/,
-  // "Enjoy a "
-  /^(?:enjoy|get|take|grab|claim|receive)(?: an?| your)? /,
+  // "이 문자를 보여주시면 ". A minimum purchase is part of the offer.
+  /^.{2,40}(?:시면|하면|(?<!이상 )(?:구매|주문|결제|방문|제시) ?시|님께|분께|[가-힣]!) (?=.{4})/,
+  // "Enjoy a " or "Your "
+  /^(?:(?:enjoy|get|take|grab|claim|receive)(?: an?| your)?|your) /,
 );
 // " with code SAVE25" or "이 도착" after an offer
 const TRAILING_CLAUSE =
