@@ -11,7 +11,7 @@ export interface ExtractionCase {
   expected: Partial<Record<ExtractedField, string | (string | null)[] | null>>;
 }
 
-export const CASE_SETS = [
+export const TUNING_SETS = [
   'core',
   'round1',
   'round2',
@@ -19,6 +19,9 @@ export const CASE_SETS = [
   'round4',
   'round5',
 ];
+/** No rule is tuned on this set, so its score estimates accuracy on new input. */
+export const HELD_OUT_SET = 'round6';
+export const CASE_SETS = [...TUNING_SETS, HELD_OUT_SET];
 
 export function loadCases(setName: string): ExtractionCase[] {
   const path = join(__dirname, '../fixtures/extraction', `${setName}.jsonl`);

@@ -1,10 +1,17 @@
-import { CASE_SETS, loadCases } from '../../../test/extraction/cases';
+import {
+  HELD_OUT_SET,
+  loadCases,
+  TUNING_SETS,
+} from '../../../test/extraction/cases';
 import { extractFields, TODAY } from '../../../test/extraction/extractFields';
-import { findIncorrectFields } from '../../../test/extraction/scoring';
+import {
+  findIncorrectFields,
+  scoreCases,
+} from '../../../test/extraction/scoring';
 import { extractBenefitFields } from './extractBenefitFields';
 
 describe('extractBenefitFields', () => {
-  it.each(CASE_SETS.flatMap(loadCases))(
+  it.each(TUNING_SETS.flatMap(loadCases))(
     'returns the expected fields of $id',
     testCase => {
       const actual = extractFields(testCase.text, testCase.referenceDate);
@@ -16,6 +23,28 @@ describe('extractBenefitFields', () => {
       expect(incorrectValues).toEqual([]);
     },
   );
+
+  it.each([
+    ['title', 0.85],
+    ['place', 0.9],
+    ['code', 0.95],
+    ['expiresOn', 0.95],
+    ['allFields', 0.8],
+  ] as const)(
+    'scores %s at least %d on the held-out set',
+    (metric, minimum) => {
+      const scores = scoreCases(loadCases(HELD_OUT_SET), extractBenefitFields);
+
+      const { count, total } = scores[metric];
+      expect(count / total).toBeGreaterThanOrEqual(minimum);
+    },
+  );
+
+  it('returns no wrong date on the held-out set', () => {
+    const scores = scoreCases(loadCases(HELD_OUT_SET), extractBenefitFields);
+
+    expect(scores.wrongDate).toEqual({ count: 0, total: 60 });
+  });
 
   it('returns the range of each value in the normalized text', () => {
     const text =
