@@ -9,6 +9,7 @@ const NATIVE_IMPORTS = {
 
 const DATE_FNS_INDEX = {
   name: 'date-fns',
+  allowTypeImports: true,
   message: 'Metro does not remove unused exports; import date-fns/<function>.',
 };
 
