@@ -102,6 +102,14 @@ describe('expiry', () => {
     ['교환권\nD-29\n주문일 2027.02.01', ['2027-03-31']],
     ['유효기간: 발행일로부터 30일', ['2027-04-01']],
     ['유효기간 2027.02.30', []],
+    [
+      'Sign up by March 20, 2027. Your $10 coupon expires 14 days after sign-up.',
+      ['2027-03-20'],
+    ],
+    [
+      'Sale ends March 20, 2027. Your $10 coupon is valid for 2 weeks from activation.',
+      ['2027-03-20'],
+    ],
     ['교환권 당첨!\n이벤트 기간: 3/1~3/31', ['2027-03-31']],
     ['쿠폰이 2월 28일 만료되었습니다', []],
   ])('leaves %j empty and offers %j', (text, expected) => {

@@ -35,6 +35,9 @@ const NON_EXPIRY_ROLES: DateRole[] = [...ANCHOR_ROLES, 'unrelated'];
 // "never expires"
 const NO_EXPIRY =
   /기[간한][은이 :]{0,3}(?:제한 ?)?없|무기한|\b(?:never|not|n['’]t) expire|\bno expir/i;
+// "expires 14 days after sign-up"
+const PERIOD_AFTER_EVENT =
+  /\b(?:expires?|valid(?: for)?) \d{1,3} (?:day|week|month)s? (?:after|from) (?:sign|regist|activat|redempt|claim|download|first)/i;
 // "Yesterday 3:12 PM" or "3일 전" above a message
 const PAST_TIMESTAMP = /^(?:yesterday|어제)|\d ?(?:d|days?) ago$|\d일 전$/im;
 // "당첨"
@@ -119,7 +122,11 @@ function hasUndatedValidity({
       ({ start }) =>
         start >= period.end && start <= period.end + MAX_PERIOD_DATE_GAP,
     );
-  return isPeriodUndated || NO_EXPIRY.test(parsed.text);
+  return (
+    isPeriodUndated ||
+    PERIOD_AFTER_EVENT.test(parsed.text) ||
+    NO_EXPIRY.test(parsed.text)
+  );
 }
 
 function findDeadlines(context: ExpiryContext): DateMention[] {
