@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import {
   generateEmailAddress,
   signIn,
@@ -55,6 +57,7 @@ export const LONG_CONTENT_FLOWS: StateFlows = {
     await phone.tapButton(t('detail.edit'));
     await phone.getField(t('confirm.field.code')).fill(LONG_CODES.alphanumeric);
     await phone.tapButton(t('confirm.save'));
+    await expect(phone.getButton(t('detail.copyCode'))).toBeVisible();
     await captureState('long-detail-alphanumeric', LONG_CODES.alphanumeric);
     await captureState('long-detail-note', values.note.trim());
 
