@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { ActivityIndicator, StatusBar, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  StatusBar,
+  StyleSheet,
+  useColorScheme,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -12,7 +17,8 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { FailureScreen } from './components/FailureScreen';
 import { ServicesContext, useServices } from './hooks/useServices';
 import { useStoreValue } from './hooks/useStoreValue';
-import { useTheme } from './libs/theme/useTheme';
+import { PALETTES } from './libs/theme/colors';
+import { ColorSchemeContext, useTheme } from './libs/theme/useTheme';
 import { RootNavigator } from './RootNavigator';
 import type { Services } from './services/createServices';
 
@@ -50,7 +56,8 @@ function LaunchGate() {
 }
 
 export function App({ services }: { services: Services }) {
-  const { colors, colorScheme } = useTheme();
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colors = PALETTES[colorScheme];
   return (
     <GestureHandlerRootView
       style={[styles.fill, { backgroundColor: colors.background }]}
@@ -62,9 +69,11 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <I18nextProvider i18n={services.i18n}>
-              <ErrorBoundary>
-                <LaunchGate />
-              </ErrorBoundary>
+              <ColorSchemeContext value={colorScheme}>
+                <ErrorBoundary>
+                  <LaunchGate />
+                </ErrorBoundary>
+              </ColorSchemeContext>
             </I18nextProvider>
           </ServicesContext>
         </KeyboardProvider>

@@ -1,5 +1,10 @@
-import { memo, type ReactElement, useCallback, useMemo } from 'react';
-import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import {
+  FlatList,
+  type ListRenderItemInfo,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, {
   FadeOut,
   LayoutAnimationConfig,
@@ -14,6 +19,8 @@ const ROW_EXIT = FadeOut.duration(180);
 const ROW_SHIFT = LinearTransition.duration(220);
 /** Lets the last row scroll above the floating button and the snackbar. */
 const BOTTOM_CLEARANCE = 88;
+/** The height of the mounted rows, in viewports. */
+const WINDOW_SIZE = 5;
 
 export interface BenefitSection {
   title: string;
@@ -32,8 +39,13 @@ interface Props {
   footer?: ReactElement;
 }
 
-function getItemKey(item: Item): string {
+function getIdentityKey(item: Item): string {
   return typeof item === 'string' ? item : item.id;
+}
+
+/** A keystroke then updates the mounted rows instead of replacing them. */
+function getIndexKey(_item: Item, index: number): string {
+  return String(index);
 }
 
 function BenefitListView({
@@ -51,40 +63,59 @@ function BenefitListView({
     [sections],
   );
 
+  const [scrolledItems, setScrolledItems] = useState<Item[] | null>(null);
+
   const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<Item>) =>
-      typeof item === 'string' ? (
-        <View style={styles.sectionTitle}>
-          <SectionTitle title={item} />
-        </View>
-      ) : (
-        <Animated.View
-          exiting={isAnimated ? ROW_EXIT : undefined}
-          style={styles.row}
-        >
+    ({ item }: ListRenderItemInfo<Item>) => {
+      if (typeof item === 'string') {
+        return (
+          <View style={styles.sectionTitle}>
+            <SectionTitle title={item} />
+          </View>
+        );
+      }
+      return isAnimated ? (
+        <Animated.View exiting={ROW_EXIT} style={styles.row}>
           {renderRow(item)}
         </Animated.View>
-      ),
+      ) : (
+        <View style={styles.row}>{renderRow(item)}</View>
+      );
+    },
     [isAnimated, renderRow],
   );
 
+  const listProps = {
+    data: items,
+    renderItem,
+    initialNumToRender: 7,
+    keyboardDismissMode: 'on-drag',
+    keyboardShouldPersistTaps: 'handled',
+    ListHeaderComponent: header,
+    ListFooterComponent: footer,
+    contentContainerStyle: styles.content,
+  } as const;
+
+  if (!isAnimated) {
+    return (
+      <FlatList
+        {...listProps}
+        keyExtractor={getIndexKey}
+        // A keystroke renders only the visible rows; scrolling brings in the rest.
+        windowSize={scrolledItems === items ? WINDOW_SIZE : 1}
+        onScrollBeginDrag={() => setScrolledItems(items)}
+      />
+    );
+  }
   return (
-    // A row keeps the exit animation that it was mounted with, so isAnimated remounts the list.
-    <LayoutAnimationConfig key={String(isAnimated)} skipExiting>
+    <LayoutAnimationConfig skipExiting>
       <Animated.FlatList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        itemLayoutAnimation={isAnimated ? ROW_SHIFT : undefined}
-        initialNumToRender={9}
-        windowSize={3}
+        {...listProps}
+        keyExtractor={getIdentityKey}
+        windowSize={WINDOW_SIZE}
+        itemLayoutAnimation={ROW_SHIFT}
         // On Android, clipping makes the last row blink during a removal.
         removeClippedSubviews={false}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        contentContainerStyle={styles.content}
       />
     </LayoutAnimationConfig>
   );
@@ -94,10 +125,6 @@ export const BenefitList = memo(BenefitListView);
 
 const styles = StyleSheet.create({
   content: { paddingBottom: BOTTOM_CLEARANCE },
-  sectionTitle: {
-    paddingBottom: 10,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 10,
-  },
+  sectionTitle: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
   row: { paddingBottom: 10, paddingHorizontal: SCREEN_MARGIN },
 });

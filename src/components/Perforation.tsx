@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** A dashed tear line with a notch at each end. */
-export function Perforation({ direction, color = 'background' }: Props) {
+function PerforationView({ direction, color = 'background' }: Props) {
   const backgroundColor = useTheme().colors[color];
   return (
     <View aria-hidden style={[styles.perforation, styles[direction]]}>
@@ -41,6 +42,8 @@ export function Perforation({ direction, color = 'background' }: Props) {
     </View>
   );
 }
+
+export const Perforation = memo(PerforationView);
 
 const styles = StyleSheet.create({
   perforation: { alignSelf: 'stretch', pointerEvents: 'none', zIndex: 1 },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import {
   createSearchIndex,
@@ -6,21 +6,18 @@ import {
 } from '../domain/search/searchBenefits';
 import type { Benefit } from '../types/benefit.types';
 
-/** query is null while the search field is closed. */
+/** query and results are null while the search field is closed. An empty query matches everything. */
 export function useSearch(benefits: Benefit[]) {
   const [query, setQuery] = useState<string | null>(null);
-  // The text field updates first; the list follows in an interruptible render.
-  const appliedQuery = useDeferredValue(query);
-  const isOpen = appliedQuery !== null;
-  const searchText = appliedQuery?.trim() ?? '';
+  const isOpen = query !== null;
 
   const index = useMemo(
     () => (isOpen ? createSearchIndex(benefits) : []),
     [benefits, isOpen],
   );
   const results = useMemo(
-    () => (searchText === '' ? null : searchBenefits(index, searchText)),
-    [index, searchText],
+    () => (query === null ? null : searchBenefits(index, query)),
+    [index, query],
   );
 
   return { query, setQuery, results };

@@ -1,9 +1,12 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import { type Colors, type ColorScheme, PALETTES } from './colors';
 
+/** App subscribes to the system's color scheme once and provides it here. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
 export function useTheme(): { colorScheme: ColorScheme; colors: Colors } {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useContext(ColorSchemeContext);
   return { colorScheme, colors: PALETTES[colorScheme] };
 }
 
