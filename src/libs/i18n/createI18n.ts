@@ -20,6 +20,8 @@ export function createI18n(preferredCodes: string[]): I18n {
   i18n.init({
     lng: selectLanguage(preferredCodes),
     resources: RESOURCES,
+    // The Korean emailCode.beforeAddress is empty.
+    returnEmptyString: true,
     interpolation: { escapeValue: false },
   });
   return i18n;
