@@ -32,7 +32,7 @@ async function startWorker(): Promise<Worker> {
 
 function convertLine({ text, bbox }: Line): RecognizedLine {
   return {
-    text: text.trim().replace(/\s+/g, ' '),
+    text: text.trim(),
     frame: {
       left: bbox.x0,
       top: bbox.y0,

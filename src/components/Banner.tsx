@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ColorName } from '../libs/theme/colors';
@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
+
+/** The action wraps below the text when less than this remains beside it. */
+const MIN_TEXT_WIDTH = 120;
 
 const TONES = {
   neutral: { fill: 'surface', accent: 'brandText' },
@@ -35,6 +38,7 @@ export function Banner({
 }: BannerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { fill, accent } = TONES[tone];
   useAnnouncement(
     tone === 'neutral' ? undefined : [title, body].filter(Boolean).join('. '),
@@ -47,7 +51,7 @@ export function Banner({
     >
       <Icon name={icon} color={accent} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {title && (
             <AppText size="subhead" font="semibold">
               {title}
@@ -93,7 +97,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
   },
   text: {
-    flexBasis: 140,
     flexGrow: 1,
     flexShrink: 1,
     gap: 2,

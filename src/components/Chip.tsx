@@ -13,6 +13,8 @@ interface Props {
   icon?: IconName;
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
+  /** For a row of five chips, which share its free width. */
+  isCompact?: boolean;
 }
 
 export function Chip({
@@ -21,6 +23,7 @@ export function Chip({
   icon,
   role = 'button',
   isSelected,
+  isCompact,
 }: Props) {
   const styles = useStyles();
   const contentColor = isSelected ? 'buttonText' : 'text';
@@ -30,18 +33,18 @@ export function Chip({
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, isCompact && styles.compactTarget]}
     >
       <View
         style={[
           styles.chip,
-          role === 'checkbox' && !icon && styles.compact,
+          isCompact && styles.compact,
           isSelected && styles.selected,
         ]}
       >
         {icon && <Icon name={icon} size={17} color={contentColor} />}
         <AppText
-          size="label"
+          size={isCompact ? 'footnote' : 'label'}
           font="semibold"
           color={contentColor}
           style={styles.label}
@@ -75,7 +78,8 @@ const useStyles = createStylesHook(colors =>
       paddingHorizontal: 14,
       paddingVertical: 4,
     },
-    compact: { paddingHorizontal: 7 },
+    compactTarget: { flexGrow: 0.2 },
+    compact: { minWidth: 48, paddingHorizontal: 5 },
     selected: { backgroundColor: colors.button, borderColor: colors.button },
     label: { flexShrink: 1 },
   }),

@@ -75,7 +75,7 @@ export function Dialog(props: Props) {
     }
   }
   return (
-    <Overlay onClose={closeUnlessPending}>
+    <Overlay label={props.title} onClose={closeUnlessPending}>
       <DialogCard {...props} onClose={closeUnlessPending} />
     </Overlay>
   );

@@ -50,10 +50,7 @@ export function Badge({
   );
 }
 
-export function describeExpiry(t: TFunction, daysUntilExpiry: number): string {
-  if (daysUntilExpiry < 0) {
-    return t('badge.expired');
-  }
+function describeExpiry(t: TFunction, daysUntilExpiry: number): string {
   return daysUntilExpiry === 0
     ? t('badge.expiresToday')
     : t('badge.expiresIn', { count: daysUntilExpiry });

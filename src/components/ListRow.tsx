@@ -58,8 +58,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      aria-label={value ? `${label}, ${value}` : label}
-      accessibilityHint={hint}
+      aria-label={[label, hint, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -16,6 +16,7 @@ export function OffsetChips({ offsets, onToggle }: Props) {
       {OFFSET_DAYS.map(offsetDays => (
         <Chip
           key={offsetDays}
+          isCompact
           role="checkbox"
           label={t(`offset.days${offsetDays}`)}
           isSelected={offsets.includes(offsetDays)}

@@ -4,6 +4,8 @@ import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 interface Props {
+  /** The accessible name of the modal. */
+  label: string;
   children: ReactNode;
   /** Called for Android's Back action. */
   onClose(): void;
@@ -13,7 +15,7 @@ interface Props {
  * Presents a DialogCard or a Sheet. To show one after another, change the
  * children of one Overlay: iOS cannot present a modal while another dismisses.
  */
-export function Overlay({ children, onClose }: Props) {
+export function Overlay({ label, children, onClose }: Props) {
   // A share or a notification tap can cover the screen that owns this overlay.
   const isFocused = useIsFocused();
   return (
@@ -21,6 +23,7 @@ export function Overlay({ children, onClose }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      aria-label={label}
       animationType="fade"
       visible={isFocused}
       onRequestClose={onClose}

@@ -30,8 +30,7 @@ export function SheetOption({
     : colors.brandSurface;
   return (
     <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
+      aria-label={`${label}, ${hint}`}
       aria-busy={isPending}
       onPress={() => onPress()}
       style={styles.option}

@@ -48,6 +48,8 @@ const useStyles = createStylesHook(colors =>
       alignItems: 'center',
       backgroundColor: colors.button,
       borderRadius: RADII.field,
+      // The outline separates it from a primary button, which has the same color.
+      boxShadow: `0 0 0 2px ${colors.background}`,
       flexDirection: 'row',
       gap: 12,
       paddingHorizontal: 16,

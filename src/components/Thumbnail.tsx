@@ -15,7 +15,7 @@ const FIRST_LETTER = /[0-9A-Za-zÀ-ɏ\u3040-\u9fff가-힣]/;
 function selectTint(name: string) {
   const tints = Object.values(TINTS);
   const hash = [...name].reduce(
-    (sum, character) => sum + character.charCodeAt(0),
+    (sum, character, index) => sum + character.charCodeAt(0) * (index + 1),
     0,
   );
   return tints[hash % tints.length];

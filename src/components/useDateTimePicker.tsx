@@ -39,7 +39,7 @@ export function useDateTimePicker(
 
   const pickerSheet = dateTimePicker.presentation === 'inline' &&
     draftValue !== null && (
-      <Overlay onClose={closeSheet}>
+      <Overlay label={label} onClose={closeSheet}>
         <Sheet title={label} onClose={closeSheet}>
           <View style={styles.picker}>
             <dateTimePicker.InlinePicker

@@ -159,7 +159,7 @@ export type DateTimePicker =
     }
   | { presentation: 'inline'; InlinePicker: ComponentType<InlinePickerProps> };
 
-export interface Locale {
+interface Locale {
   /** ISO 639 codes in order of preference, for example ['ko', 'en']. */
   getLanguageCodes(): string[];
   /** ISO 4217 codes in order of preference, for example ['KRW']. */

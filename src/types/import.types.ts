@@ -10,7 +10,7 @@ export interface IncomingFile {
 
 export type IncomingItem = IncomingFile | { kind: 'text'; text: string };
 
-export type RecognitionStatus = 'pending' | 'running' | 'completed' | 'failed';
+type RecognitionStatus = 'pending' | 'running' | 'completed' | 'failed';
 
 export interface PendingImport {
   id: string;

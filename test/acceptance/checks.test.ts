@@ -5,10 +5,12 @@ import { buildImageBenefit } from '../app/coupons';
 import {
   getButton,
   getCheckedLabels,
+  getExpiryValue,
   getField,
   getHeading,
   getImageUri,
   getNotificationTimes,
+  getRow,
   getRowTitles,
   getTaggedFieldLabels,
   readStoredTitles,
@@ -44,7 +46,7 @@ it('check 2: a pasted message fills the place, expiry and code, tagged "Please c
   await pasteMessage('교환처 카페 유효기간 2026.08.31 쿠폰번호 1234 5678 9012');
 
   expect(getField('Place of use')).toHaveDisplayValue('카페');
-  expect(getButton('Expiry date, Mon, 31 Aug 2026')).toBeOnTheScreen();
+  expect(getExpiryValue()).toBe('Mon, 31 Aug 2026');
   expect(getField('Coupon number')).toHaveDisplayValue('123456789012');
   expect(getTaggedFieldLabels()).toEqual(
     expect.arrayContaining(['Place of use', 'Coupon number', 'Expiry date']),
@@ -163,9 +165,7 @@ it('check 10: a launch 8 days after use deletes the image and shows "Image remov
 
   expect(adapters.imageStorage.files.size).toBe(0);
   await openArchive('Used');
-  expect(
-    within(getButton(/^Latte, /)).getByText('Image removed'),
-  ).toBeOnTheScreen();
+  expect(within(getRow('Latte')).getByText('Image removed')).toBeOnTheScreen();
 });
 
 it('check 11: the image opens full screen at maximum brightness, which closing restores', async () => {

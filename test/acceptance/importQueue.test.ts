@@ -1,5 +1,5 @@
 import { buildCouponText } from '../app/coupons';
-import { getButton, getRowTitles } from '../app/queries';
+import { getExpiryValue, getRowTitles } from '../app/queries';
 import { renderApp, restartApp } from '../app/renderApp';
 import { shareText } from '../app/systemEvents';
 import { pressButton } from '../app/userActions';
@@ -22,7 +22,5 @@ it('keeps the inferred year of an import that is resumed two days later', async 
 
   await restartApp(adapters);
 
-  expect(getButton(/^Expiry date, /)).toHaveAccessibleName(
-    'Expiry date, Sat, 9 Jan 2027',
-  );
+  expect(getExpiryValue()).toBe('Sat, 9 Jan 2027');
 });

@@ -44,12 +44,12 @@ it('leads from sign-in to a saved coupon in Korean', async () => {
   await pressButton('인증번호 받기');
   await fillField('6자리 인증번호', '100001');
   await pressButton('쿠폰 추가');
-  await pressButton('텍스트 붙여넣기');
+  await pressButton(/^텍스트 붙여넣기, /);
   await pressButton('읽어오기');
   await pressButton('저장');
 
   expect(
-    getButton('카페 라떼, Maple Coffee, 56일 후 만료, 3월 5일(금)까지'),
+    getButton('Maple Coffee 카페 라떼 3월 5일(금)까지 56일 후 만료'),
   ).toBeOnTheScreen();
 });
 

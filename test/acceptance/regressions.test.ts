@@ -19,6 +19,7 @@ import {
   getImageUri,
   getNotificationBodies,
   getNotificationTimes,
+  getRow,
   getRowTitles,
   readStoredTitles,
 } from '../app/queries';
@@ -184,7 +185,7 @@ describe('backup', () => {
     await closeBackupScreen();
 
     expect(getRowTitles()).toEqual(['Latte', 'Cake']);
-    expect(getImageUri(getButton(/^Latte, /))).toBe(
+    expect(getImageUri(getRow('Latte'))).toBe(
       'file:///container/images/coupon.png',
     );
     expect(adapters.imageStorage.files.get('coupon.png')).toEqual(

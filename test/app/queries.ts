@@ -4,8 +4,8 @@ import type { TestInstance } from 'test-renderer';
 
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
 
-// "Latte, Maple Coffee, expires today, Until Fri, 8 Jan" and "Latte, Used today"
-const ROW_LABEL = /, (Until|Used|Expired) /;
+// "Maple Coffee Latte Until Fri, 8 Jan expires today" and "Latte Used today"
+const ROW_NAME = / (Until|Used|Expired) /;
 
 export function queryAllByType(type: string, root = screen.container) {
   return root.queryAll(element => element.type === type);
@@ -42,11 +42,34 @@ export function getCheckedLabels(): string[] {
     .map(checkbox => checkbox.props.accessibilityLabel);
 }
 
+function getRows(): TestInstance[] {
+  return screen.queryAllByRole('button', { name: ROW_NAME });
+}
+
+/** The title is the only text of a row that may take two lines. */
+function getRowTitle(row: TestInstance): string {
+  const [title] = row.queryAll(element => element.props.numberOfLines === 2);
+  return title.children.join('');
+}
+
 /** The titles on Home or Archive, from top to bottom. */
 export function getRowTitles(): string[] {
-  return screen
-    .queryAllByRole('button', { name: ROW_LABEL })
-    .map(row => row.props.accessibilityLabel.split(', ')[0]);
+  return getRows().map(getRowTitle);
+}
+
+export function getRow(title: string): TestInstance {
+  const row = getRows().find(candidate => getRowTitle(candidate) === title);
+  if (!row) {
+    throw new Error(`No row has the title "${title}"`);
+  }
+  return row;
+}
+
+/** The date shown in Confirm's expiry field, or its placeholder. */
+export function getExpiryValue(): string {
+  return within(getButton(/^Expiry date/))
+    .getByText(/\d{4}$|^Choose/)
+    .children.join('');
 }
 
 /** The labels that have a "Please check" tag beside them. */

@@ -9,7 +9,13 @@ import { parseISO } from 'date-fns';
 
 import type { IncomingFile } from '../../src/types/import.types';
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
-import { getButton, getField, getTopLayer, queryButton } from './queries';
+import {
+  getButton,
+  getField,
+  getRow,
+  getTopLayer,
+  queryButton,
+} from './queries';
 
 const REPEATED_TAP_INTERVAL_MS = 200;
 
@@ -65,7 +71,7 @@ export async function fillField(
 }
 
 export async function openBenefit(title: string): Promise<void> {
-  await pressButton(new RegExp(`^${title}, `));
+  await userEvent.press(getRow(title));
 }
 
 export async function openArchive(tabName: 'Used' | 'Expired'): Promise<void> {
@@ -78,9 +84,10 @@ export async function searchBenefits(query: string): Promise<void> {
   await userEvent.paste(screen.getByRole('searchbox'), query);
 }
 
-export async function selectAddOption(name: string): Promise<void> {
+/** An option's accessible name is its label followed by its hint. */
+export async function selectAddOption(label: string): Promise<void> {
   await pressButton('Add a benefit');
-  await pressButton(name);
+  await pressButton(new RegExp(`^${label}, `));
 }
 
 export async function pasteMessage(text: string): Promise<void> {
@@ -102,7 +109,7 @@ export async function pickExpiryDate(
   expiresOn: string,
 ): Promise<void> {
   dateTimePicker.queueAnswer(parseISO(expiresOn));
-  await pressButton(/^Expiry date, /);
+  await pressButton(/^Expiry date/);
 }
 
 /** Opens manual entry and fills the required fields, without saving. */
@@ -116,7 +123,7 @@ export async function enterDraft(
 }
 
 export async function deleteOpenBenefit(): Promise<void> {
-  await pressButton('Delete');
+  await pressButton(/^Delete/);
   await pressButton('Delete');
 }
 

@@ -1,4 +1,4 @@
-export const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp', 'gif', 'heic'] as const;
+const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp', 'gif', 'heic'] as const;
 
 export type ImageExtension = (typeof IMAGE_EXTENSIONS)[number];
 

@@ -47,7 +47,7 @@ it('stays open without an error when the picker is cancelled', async () => {
 
   await selectAddOption('Pick screenshot');
 
-  expect(getButton('Pick screenshot')).not.toBeBusy();
+  expect(getButton(/^Pick screenshot, /)).not.toBeBusy();
   expect(screen.queryByText("Couldn't open your photos")).not.toBeOnTheScreen();
 });
 
@@ -60,7 +60,7 @@ it('reports a picker failure and allows another attempt', async () => {
   await selectAddOption('Pick screenshot');
 
   expect(screen.getByText("Couldn't open your photos")).toBeOnTheScreen();
-  expect(getButton('Pick screenshot')).not.toBeBusy();
+  expect(getButton(/^Pick screenshot, /)).not.toBeBusy();
 });
 
 it('names the cause when the picked image is refused', async () => {
@@ -87,8 +87,8 @@ describe('when photo access is denied', () => {
     await renderDeniedSheet();
 
     expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
-    expect(getButton('Paste text')).toBeEnabled();
-    expect(getButton('Enter manually')).toBeEnabled();
+    expect(getButton(/^Paste text, /)).toBeEnabled();
+    expect(getButton(/^Enter manually, /)).toBeEnabled();
   });
 
   it('links to the system settings', async () => {

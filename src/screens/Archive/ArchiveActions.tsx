@@ -40,7 +40,7 @@ export function ArchiveActions({
   }
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay label={benefit.title} onClose={onClose}>
       {isDeleting ? (
         <DeleteBenefitCard benefit={benefit} onClose={onClose} />
       ) : (

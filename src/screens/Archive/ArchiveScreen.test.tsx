@@ -7,6 +7,7 @@ import {
   getHeading,
   getImageUri,
   getNotificationTimes,
+  getRow,
   getRowTitles,
   queryButton,
 } from '../../../test/app/queries';
@@ -102,12 +103,12 @@ describe('row actions', () => {
     ]);
     await pressButton('Actions for Latte');
 
-    await pressButton('Restore');
+    await pressButton(/^Restore, /);
 
     expect(getHeading('Nothing archived')).toBeOnTheScreen();
     expect(getNotificationTimes(adapters)).toHaveLength(3);
     await selectTab('Home');
-    expect(getImageUri(getButton(/^Latte, /))).toBe(
+    expect(getImageUri(getRow('Latte'))).toBe(
       'file:///container/images/coupon.png',
     );
   });
@@ -135,8 +136,8 @@ describe('row actions', () => {
 
       await pressButton(/^Actions for /);
 
-      expect(queryButton('Restore')).not.toBeOnTheScreen();
-      expect(getButton('Add again')).toBeOnTheScreen();
+      expect(queryButton(/^Restore, /)).not.toBeOnTheScreen();
+      expect(getButton(/^Add again, /)).toBeOnTheScreen();
     },
   );
 
@@ -146,7 +147,7 @@ describe('row actions', () => {
     ]);
     await pressButton('Actions for Latte');
 
-    await pressButton('Add again');
+    await pressButton(/^Add again, /);
 
     expect(getField('Title')).toHaveDisplayValue('Latte');
   });

@@ -50,9 +50,6 @@ function ArchivedBenefitRowView({ benefit, onOpenActions }: Props) {
       }
     >
       <Touchable
-        aria-label={[title, place, caption, footnote]
-          .filter(Boolean)
-          .join(', ')}
         onPress={() => navigation.navigate('Detail', { benefitId: benefit.id })}
       >
         <TicketSummary

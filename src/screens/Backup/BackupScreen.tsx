@@ -51,6 +51,12 @@ export function BackupScreen() {
     >
       <ScrollBody gap={12}>
         <AppText color="textSecondary">{t('backup.intro')}</AppText>
+        <Banner
+          tone="notice"
+          icon="lock-open-variant-outline"
+          title={t('backup.warningTitle')}
+          body={t('backup.warningBody')}
+        />
         <StepCard
           stepNumber={1}
           title={t('backup.saveStep')}
@@ -75,12 +81,6 @@ export function BackupScreen() {
             isDisabled: activeOperation === 'save',
             onPress: restoreBackup,
           }}
-        />
-        <Banner
-          tone="notice"
-          icon="lock-open-variant-outline"
-          title={t('backup.warningTitle')}
-          body={t('backup.warningBody')}
         />
       </ScrollBody>
     </Screen>

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildCouponText } from '../../../test/app/coupons';
 import {
   getButton,
+  getExpiryValue,
   getField,
   getRowTitles,
   getTaggedFieldLabels,
@@ -76,11 +77,11 @@ describe('extracted text', () => {
 
   it('offers the dates as candidates when none is clearly the expiry', async () => {
     await renderMessage('주문일 2027.01.20\n배송일 2027.02.10');
-    expect(getButton('Expiry date, Choose a date')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Choose a date');
 
     await pressButton('10 Feb 2027');
 
-    expect(getButton('Expiry date, Wed, 10 Feb 2027')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Wed, 10 Feb 2027');
   });
 
   it.each([
@@ -91,7 +92,7 @@ describe('extracted text', () => {
     async (date, expectedYear, expectedDate) => {
       await renderMessage(`쿠폰 유효기간 ${date}까지`);
 
-      expect(getButton(`Expiry date, ${expectedDate}`)).toBeOnTheScreen();
+      expect(getExpiryValue()).toBe(expectedDate);
       expect(
         screen.getByText(`No year was given, so we assumed ${expectedYear}.`),
       ).toBeOnTheScreen();
@@ -103,7 +104,7 @@ describe('extracted text', () => {
 
     await advanceTime(adapters, { hours: 12 });
 
-    expect(getButton('Expiry date, Fri, 8 Jan 2027')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Fri, 8 Jan 2027');
   });
 });
 
@@ -138,7 +139,7 @@ describe('image recognition', () => {
     await finishRecognition();
 
     expect(getField('Title')).toHaveDisplayValue('Latte');
-    expect(getButton('Expiry date, Fri, 5 Mar 2027')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Fri, 5 Mar 2027');
     expect(screen.queryByText('Reading the image…')).not.toBeOnTheScreen();
   });
 
@@ -150,7 +151,7 @@ describe('image recognition', () => {
     await finishRecognition();
 
     expect(getField('Title')).toHaveDisplayValue('Mocha');
-    expect(getButton('Expiry date, Thu, 1 Apr 2027')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Thu, 1 Apr 2027');
     expect(getTaggedFieldLabels()).toEqual(['Place of use', 'Coupon number']);
   });
 

@@ -6,13 +6,14 @@ import {
   buildUsedBenefit,
 } from '../../../test/app/coupons';
 import {
-  getButton,
   getCheckedLabels,
+  getExpiryValue,
   getField,
   getHeading,
   getImageUri,
   getNotificationBodies,
   getNotificationTimes,
+  getRow,
   getRowTitles,
   getTaggedFieldLabels,
 } from '../../../test/app/queries';
@@ -50,7 +51,7 @@ describe('editing', () => {
 
     expect(getField('Title')).toHaveDisplayValue('Latte');
     expect(getField('Coupon number')).toHaveDisplayValue('482190357716');
-    expect(getButton('Expiry date, Mon, 18 Jan 2027')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Mon, 18 Jan 2027');
     expect(getCheckedLabels()).toEqual(['3 days']);
     expect(getTaggedFieldLabels()).toEqual([]);
   });
@@ -125,7 +126,7 @@ describe('Add again', () => {
 
     expect(getField('Title')).toHaveDisplayValue('Latte');
     expect(getField('Coupon number')).toHaveDisplayValue('482190357716');
-    expect(getButton('Expiry date, Choose a date')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Choose a date');
   });
 
   it('saves an active benefit and keeps the archived one', async () => {
@@ -146,9 +147,7 @@ describe('Add again', () => {
 
     await returnToForeground(adapters, { days: 8 });
 
-    const fileName = getImageUri(getButton(/^Latte, /))
-      .split('/')
-      .at(-1);
+    const fileName = getImageUri(getRow('Latte')).split('/').at(-1);
     expect([...adapters.imageStorage.files.keys()]).toEqual([fileName]);
   });
 });

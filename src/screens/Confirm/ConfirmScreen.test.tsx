@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Button } from 'react-native';
 
 import {
-  getButton,
   getCheckedLabels,
+  getExpiryValue,
   getField,
   getHeading,
   getRowTitles,
@@ -34,7 +34,7 @@ describe('manual entry', () => {
     await selectAddOption('Enter manually');
 
     expect(screen.getAllByDisplayValue('')).toHaveLength(4);
-    expect(getButton('Expiry date, Choose a date')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Choose a date');
     expect(getCheckedLabels()).toEqual(['1 week', '1 day', 'That day']);
   });
 
@@ -67,9 +67,9 @@ describe('manual entry', () => {
     const { dateTimePicker } = await renderDraft({ expiresOn: '2027-03-05' });
     dateTimePicker.queueAnswer(null);
 
-    await pressButton(/^Expiry date, /);
+    await pressButton(/^Expiry date/);
 
-    expect(getButton('Expiry date, Fri, 5 Mar 2027')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Fri, 5 Mar 2027');
   });
 
   it('takes the date from an inline picker, as on iOS', async () => {
@@ -83,11 +83,11 @@ describe('manual entry', () => {
     });
     await selectAddOption('Enter manually');
 
-    await pressButton(/^Expiry date, /);
+    await pressButton(/^Expiry date/);
     await pressButton('5 March');
     await pressButton('Done');
 
-    expect(getButton('Expiry date, Fri, 5 Mar 2027')).toBeOnTheScreen();
+    expect(getExpiryValue()).toBe('Fri, 5 Mar 2027');
   });
 });
 
@@ -107,7 +107,7 @@ describe('validation', () => {
       await pressButton('Save');
 
       expect(screen.getByRole('alert')).toHaveTextContent('Enter a title.');
-      expect(getButton('Expiry date, Fri, 5 Mar 2027')).toBeOnTheScreen();
+      expect(getExpiryValue()).toBe('Fri, 5 Mar 2027');
     },
   );
 

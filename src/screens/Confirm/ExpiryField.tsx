@@ -45,18 +45,21 @@ export function ExpiryField({ draft }: { draft: BenefitDraft }) {
       : t('confirm.dateIn', { count });
   }
 
+  const label = hasDate ? `${fieldName} · ${describeDistance()}` : fieldName;
+
   return (
     <>
       <Touchable
-        aria-label={`${fieldName}, ${valueText}`}
-        accessibilityHint={needsCheck ? t('confirm.pleaseCheck') : undefined}
+        aria-label={[label, needsCheck && t('confirm.pleaseCheck'), valueText]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() =>
           openPicker(parseCalendarDate(hasDate ? expiresOn : today))
         }
       >
         <FieldFrame
           icon="calendar-blank-outline"
-          label={hasDate ? `${fieldName} · ${describeDistance()}` : fieldName}
+          label={label}
           needsCheck={needsCheck}
           hasError={hasError}
         >

@@ -108,7 +108,7 @@ describe('the ticket of an imported image', () => {
     await renderImportedImage([CODE_128]);
 
     expect(getButton('Show the barcode full screen')).toBeOnTheScreen();
-    expect(getButton('Show the image full screen')).toBeOnTheScreen();
+    expect(getButton(/^Coupon image, /)).toBeOnTheScreen();
   });
 
   it.each([

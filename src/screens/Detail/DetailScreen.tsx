@@ -82,7 +82,7 @@ export function DetailScreen({ navigation, route }: RootScreenProps<'Detail'>) {
         )}
       </ScrollBody>
       {isDeleting && (
-        <Overlay onClose={closeDialog}>
+        <Overlay label={t('detail.deleteTitle')} onClose={closeDialog}>
           <DeleteBenefitCard benefit={benefit} onClose={closeDialog} />
         </Overlay>
       )}

@@ -12,7 +12,7 @@ export function ImageRow({ imagePath }: { imagePath: string }) {
   const navigation = useRootNavigation();
   return (
     <Touchable
-      aria-label={t('detail.showImage')}
+      aria-label={`${t('detail.image')}, ${t('detail.imageHint')}`}
       onPress={() =>
         navigation.navigate('Fullscreen', { content: 'image', imagePath })
       }

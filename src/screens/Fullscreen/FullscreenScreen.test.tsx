@@ -27,6 +27,11 @@ import {
 } from '../../../test/app/userActions';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 
+const OPEN_BUTTON_NAMES = {
+  barcode: 'Show the barcode full screen',
+  image: /^Coupon image, /,
+};
+
 async function renderFullscreen(
   content: 'barcode' | 'image',
   adapters = createFakeAdapters(),
@@ -37,7 +42,7 @@ async function renderFullscreen(
     adapters,
   );
   await openBenefit('Latte');
-  await pressButton(`Show the ${content} full screen`);
+  await pressButton(OPEN_BUTTON_NAMES[content]);
   return adapters;
 }
 

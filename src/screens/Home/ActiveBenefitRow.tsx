@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeExpiry, ExpiryBadge } from '../../components/ExpiryBadge';
+import { ExpiryBadge } from '../../components/ExpiryBadge';
 import { Thumbnail } from '../../components/Thumbnail';
 import { TicketCard, TicketSummary } from '../../components/TicketCard';
 import { Touchable } from '../../components/Touchable';
@@ -29,15 +29,6 @@ function ActiveBenefitRowView({ benefit }: { benefit: Benefit }) {
 
   return (
     <Touchable
-      aria-label={[
-        title,
-        place,
-        balanceText,
-        describeExpiry(t, daysUntilExpiry),
-        caption,
-      ]
-        .filter(Boolean)
-        .join(', ')}
       onPress={() => navigation.navigate('Detail', { benefitId: benefit.id })}
     >
       <TicketCard stub={<ExpiryBadge daysUntilExpiry={daysUntilExpiry} />}>

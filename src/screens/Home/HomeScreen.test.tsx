@@ -38,7 +38,7 @@ describe('the list', () => {
     ]);
 
     const row = getButton(
-      'Latte, Maple Coffee, expires in 10 days, Until Mon, 18 Jan',
+      'Maple Coffee Latte Until Mon, 18 Jan expires in 10 days',
     );
     expect(getImageUri(row)).toBe('file:///container/images/coupon.png');
     expect(within(row).getByText('Latte')).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { buildGiftCard } from '../../../../test/app/coupons';
 import {
   getButton,
   getHeading,
+  getRow,
   getRowTitles,
   queryButton,
 } from '../../../../test/app/queries';
@@ -31,7 +32,7 @@ describe('starting a balance', () => {
   async function startBalance(currencyCode: string, text: string) {
     const adapters = await renderApp([buildBenefit({ title: 'Gift card' })]);
     await openBenefit('Gift card');
-    await pressButton('Track a balance');
+    await pressButton(/^Track a balance, /);
     await userEvent.press(screen.getByRole('radio', { name: currencyCode }));
     await fillField(/^Amount /, text);
     await pressButton('Start tracking');
@@ -54,7 +55,7 @@ describe('starting a balance', () => {
 
     await pressButton('Stop tracking');
 
-    expect(getButton('Track a balance')).toBeOnTheScreen();
+    expect(getButton(/^Track a balance, /)).toBeOnTheScreen();
   });
 });
 
@@ -71,7 +72,7 @@ describe('Use part', () => {
       await pressButton('Back');
 
       expect(
-        within(getButton(/^Gift card, /)).getByText(expectedText),
+        within(getRow('Gift card')).getByText(expectedText),
       ).toBeOnTheScreen();
     },
   );

@@ -53,7 +53,7 @@ export function PaymentDialog({
   }
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay label={t('balance.usePart')} onClose={onClose}>
       {remainingAmount > 0 ? (
         <AmountCard
           title={t('balance.usePart')}

@@ -36,7 +36,7 @@ export function StartBalanceRow({ benefit }: { benefit: Benefit }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Overlay onClose={closeDialog}>
+        <Overlay label={t('balance.start')} onClose={closeDialog}>
           <AmountCard
             title={t('balance.start')}
             body={t('balance.startBody')}
