@@ -49,7 +49,7 @@ it('leads from sign-in to a saved coupon in Korean', async () => {
   await pressButton('저장');
 
   expect(
-    getButton('Maple Coffee 카페 라떼 3월 5일(금)까지 56일 후 만료'),
+    getButton(/Maple Coffee 카페 라떼 3월 5일\(금\)까지 56일 후 만료$/),
   ).toBeOnTheScreen();
 });
 
