@@ -10,7 +10,7 @@ interface Props extends TextProps {
   size?: keyof typeof TYPE_SCALE;
   font?: keyof typeof FONT_FAMILIES;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function AppText({

@@ -1,20 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ReminderProblem } from '../hooks/useReminderProblem';
 import { useReportedAction } from '../hooks/useReportedAction';
 import { useServices } from '../hooks/useServices';
-import { useStoreValue } from '../hooks/useStoreValue';
 import { Banner } from './Banner';
-
-type ReminderProblem = 'permissionMissing' | 'syncFailed';
-
-export function useReminderProblem(): ReminderProblem | null {
-  return useStoreValue('reminders', ({ permissionStatus, hasSyncFailed }) => {
-    if (permissionStatus === 'denied' || permissionStatus === 'undetermined') {
-      return 'permissionMissing';
-    }
-    return hasSyncFailed ? 'syncFailed' : null;
-  });
-}
 
 export function ReminderStatusBanner({
   problem,

@@ -2,9 +2,9 @@ import { createSerialQueue } from '../libs/createSerialQueue';
 import type { DatabaseConnection } from '../types/adapters.types';
 
 export interface Database extends DatabaseConnection {
-  /** work must use its transaction argument; a call on the Database would wait for work to end. */
+  /** task must use its transaction argument; a call on the Database would wait for task to end. */
   runTransaction<Result>(
-    work: (transaction: DatabaseConnection) => Promise<Result>,
+    task: (transaction: DatabaseConnection) => Promise<Result>,
   ): Promise<Result>;
 }
 
@@ -19,11 +19,11 @@ export function createDatabase(
   let sharedConnection: DatabaseConnection | undefined;
 
   function runExclusively<Result>(
-    work: (connection: DatabaseConnection) => Promise<Result>,
+    task: (connection: DatabaseConnection) => Promise<Result>,
   ): Promise<Result> {
     return runSerially(async () => {
       sharedConnection ??= await openConnection();
-      return work(sharedConnection);
+      return task(sharedConnection);
     });
   }
 
@@ -31,11 +31,11 @@ export function createDatabase(
     execute: (sql, parameters) =>
       runExclusively(connection => connection.execute(sql, parameters)),
 
-    runTransaction: work =>
+    runTransaction: task =>
       runExclusively(async connection => {
         await connection.execute('BEGIN');
         try {
-          const result = await work(connection);
+          const result = await task(connection);
           await connection.execute('COMMIT');
           return result;
         } catch (error) {

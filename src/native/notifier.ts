@@ -10,12 +10,12 @@ import notifee, {
 import { Platform } from 'react-native';
 import { findBestLanguageTag } from 'react-native-localize';
 
+import { PALETTES } from '../libs/theme/colors';
 import type { Notifier, PermissionStatus } from '../types/adapters.types';
 import { registerTapHandlers } from './notificationTaps';
 
 const CHANNEL_ID = 'reminders';
 const CHANNEL_NAMES = { en: 'Expiry reminders', ko: '쿠폰 만료 알림' };
-const ICON_COLOR = '#FF9500';
 /** notifee throws for a past timestamp, and fireAt can pass while a call is queued. */
 const MINIMUM_DELAY_MS = 2000;
 
@@ -79,7 +79,7 @@ export function createNotifier(): Notifier {
           android: {
             channelId: CHANNEL_ID,
             category: AndroidCategory.REMINDER,
-            color: ICON_COLOR,
+            color: PALETTES.light.brand,
             pressAction: { id: 'default' },
             smallIcon: 'ic_notification',
             style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },

@@ -1,6 +1,7 @@
 import { selectUnreferencedImages } from '../database/image.repository';
 import { getImageExtension } from '../domain/imports/imageExtensions';
-import { IMAGE_BYTE_LIMIT, ImportError } from '../domain/imports/limits';
+import { ImportError } from '../domain/imports/ImportError';
+import { IMAGE_BYTE_LIMIT } from '../domain/imports/limits';
 import type { Benefit } from '../types/benefit.types';
 import type { IncomingFile } from '../types/import.types';
 import type { ServiceContext } from './context';

@@ -6,28 +6,17 @@ import {
 } from '../database/import.repository';
 import { toCalendarDate } from '../domain/dates';
 import {
-  ImportError,
+  getImportErrorCode,
   type ImportErrorCode,
-  MAX_BATCH_SIZE,
-  validateImportText,
-} from '../domain/imports/limits';
-import { StorageFullError } from '../domain/StorageFullError';
+} from '../domain/imports/ImportError';
+import { MAX_BATCH_SIZE } from '../domain/imports/limits';
+import { validateImportText } from '../domain/imports/validateImportText';
 import type { IncomingItem, PendingImport } from '../types/import.types';
 import type { ServiceContext } from './context';
 import type { ImageService } from './image.service';
 import type { RecognitionService } from './recognition.service';
 
 export type ImportService = ReturnType<typeof createImportService>;
-
-export function getImportErrorCode(
-  error: unknown,
-  defaultCode: ImportErrorCode,
-): ImportErrorCode {
-  if (error instanceof ImportError) {
-    return error.code;
-  }
-  return error instanceof StorageFullError ? 'storageFull' : defaultCode;
-}
 
 export function createImportService(
   { adapters, database, i18n, stores, showSnackbar }: ServiceContext,

@@ -40,22 +40,19 @@ export function createSweepService(
   }
 
   async function purgeImages(now: Date): Promise<void> {
-    const { before, after } = await database.runTransaction(
-      async transaction => {
-        const archivedBenefits =
-          await readArchivedBenefitsWithImage(transaction);
-        const dueBenefits = archivedBenefits.filter(benefit =>
-          isImageDueForDeletion(benefit, now),
-        );
-        const purgedBenefits = dueBenefits.map(benefit =>
-          markImageDeleted(benefit, now),
-        );
-        await writeBenefits(transaction, purgedBenefits);
-        return { before: dueBenefits, after: purgedBenefits };
-      },
-    );
-    publishBenefits(stores, after);
-    await images.releaseImages(before);
+    const purge = await database.runTransaction(async transaction => {
+      const archivedBenefits = await readArchivedBenefitsWithImage(transaction);
+      const dueBenefits = archivedBenefits.filter(benefit =>
+        isImageDueForDeletion(benefit, now),
+      );
+      const purgedBenefits = dueBenefits.map(benefit =>
+        markImageDeleted(benefit, now),
+      );
+      await writeBenefits(transaction, purgedBenefits);
+      return { dueBenefits, purgedBenefits };
+    });
+    publishBenefits(stores, purge.purgedBenefits);
+    await images.releaseImages(purge.dueBenefits);
   }
 
   /**

@@ -1,3 +1,4 @@
+import { EXTRACTED_FIELDS } from '../../src/domain/extraction/extractBenefitFields';
 import type { CalendarDate } from '../../src/types/benefit.types';
 import type { ExtractedField } from '../../src/types/extraction.types';
 import type { ExtractionCase } from './cases';
@@ -10,14 +11,15 @@ export interface Ratio {
   total: number;
 }
 
-const FIELDS: ExtractedField[] = ['title', 'place', 'code', 'expiresOn'];
+// " " in "Free Fries"
+const WHITESPACE = /\s/g;
 
 function toComparable(
   field: ExtractedField,
   value?: string | null,
 ): string | undefined {
   return field === 'title' || field === 'place'
-    ? value?.normalize('NFKC').replace(/\s/g, '').toLowerCase()
+    ? value?.normalize('NFKC').replace(WHITESPACE, '').toLowerCase()
     : (value ?? undefined);
 }
 
@@ -25,7 +27,7 @@ export function findIncorrectFields(
   { expected }: ExtractionCase,
   actual: Fields,
 ): ExtractedField[] {
-  return FIELDS.filter(
+  return EXTRACTED_FIELDS.filter(
     field =>
       field in expected &&
       ![expected[field]]

@@ -1,4 +1,5 @@
 import type { CurrencyCode } from '../../types/balance.types';
+import { removeNonDigits } from '../removeNonDigits';
 import { AmountError } from './AmountError';
 import { CURRENCIES, findCurrencyCodes } from './currencies';
 
@@ -18,8 +19,6 @@ const KOREAN_UNITS =
 const UNCLEAR_KOREAN_REMAINDER = /[만천백] ?\d$|천 ?[\d,]{4}|백 ?[\d,]{3}/;
 // "만" in "3만"
 const KOREAN_UNIT = /[만천백]/;
-// "," in "4,500"
-const NON_DIGITS = /\D/g;
 
 function parseKoreanUnits(text: string): number {
   const match = KOREAN_UNITS.exec(text);
@@ -55,7 +54,7 @@ function parseDecimal(text: string, fractionDigits: number): number {
     throw new AmountError('fractionNotAllowed');
   }
   return Number(
-    integer.replace(NON_DIGITS, '') + fraction.padEnd(fractionDigits, '0'),
+    removeNonDigits(integer) + fraction.padEnd(fractionDigits, '0'),
   );
 }
 

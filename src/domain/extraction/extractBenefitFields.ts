@@ -13,6 +13,13 @@ import type { Span } from './text/spans';
 import { findProductLines } from './title/findProductLines';
 import { findLabelledTitle, inferTitle } from './title/selectTitle';
 
+export const EXTRACTED_FIELDS: ExtractedField[] = [
+  'title',
+  'place',
+  'code',
+  'expiresOn',
+];
+
 function selectNames(
   parsed: ParsedText,
   code?: Span,

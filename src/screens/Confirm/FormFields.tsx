@@ -19,13 +19,13 @@ export function FormFields({ draft, children }: Props) {
   const expiryOffset = useRef(0);
 
   // react-hook-form focuses an invalid text field, which scrolls it into view. The date has no input to focus.
-  const revealExpiryError = useEffectEvent(() => {
+  const scrollToExpiryError = useEffectEvent(() => {
     if (draft.errors.expiresOn && Object.keys(draft.errors).length === 1) {
       Keyboard.dismiss();
       scrollRef.current?.scrollTo({ y: expiryOffset.current });
     }
   });
-  useEffect(() => revealExpiryError(), [draft.submitCount]);
+  useEffect(() => scrollToExpiryError(), [draft.submitCount]);
 
   return (
     <ScrollBody ref={scrollRef} gap={8}>

@@ -3,11 +3,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { EXTRACTED_FIELDS } from '../../domain/extraction/extractBenefitFields';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../libs/theme/useTheme';
 import type { ExtractionResult } from '../../types/extraction.types';
 import type { PendingImport } from '../../types/import.types';
-import { EXTRACTED_FIELDS } from './useBenefitDraft';
 
 interface Props {
   pendingImport: PendingImport;

@@ -6,18 +6,9 @@ import {
   type DetailsInput,
   detailsSchema,
 } from '../../domain/benefits/detailsSchema';
+import { EXTRACTED_FIELDS } from '../../domain/extraction/extractBenefitFields';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import type {
-  ExtractedField,
-  ExtractionResult,
-} from '../../types/extraction.types';
-
-export const EXTRACTED_FIELDS: ExtractedField[] = [
-  'title',
-  'place',
-  'code',
-  'expiresOn',
-];
+import type { ExtractionResult } from '../../types/extraction.types';
 
 type FieldName = keyof DetailsInput;
 

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
-import {
-  ReminderStatusBanner,
-  useReminderProblem,
-} from '../../components/ReminderStatusBanner';
+import { ReminderStatusBanner } from '../../components/ReminderStatusBanner';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useReminderProblem } from '../../hooks/useReminderProblem';
 import { useStoreValue } from '../../hooks/useStoreValue';
 
 export function ReminderSection({ benefitId }: { benefitId: string }) {

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import {
-  ReminderStatusBanner,
-  useReminderProblem,
-} from '../../components/ReminderStatusBanner';
+import { ReminderStatusBanner } from '../../components/ReminderStatusBanner';
+import { useReminderProblem } from '../../hooks/useReminderProblem';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';

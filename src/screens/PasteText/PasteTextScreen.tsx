@@ -12,12 +12,12 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TextButton } from '../../components/TextButton';
 import { CancelDraftButton } from '../../components/CancelDraftButton';
+import { getImportErrorCode } from '../../domain/imports/ImportError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { MIN_TOUCH_SIZE, RADII } from '../../libs/theme/layout';
 import { TYPE_SCALE } from '../../libs/theme/typography';
 import { createStylesHook } from '../../libs/theme/useTheme';
-import { getImportErrorCode } from '../../services/import.service';
 import type { RootScreenProps } from '../../types/navigation.types';
 
 function useClipboardText(): string {

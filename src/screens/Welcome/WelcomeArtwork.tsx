@@ -62,7 +62,7 @@ export function WelcomeArtwork() {
                 thumbnail={
                   <View
                     style={[
-                      styles.picture,
+                      styles.thumbnail,
                       { backgroundColor: tint.background },
                     ]}
                   >
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingHorizontal: '7.5%',
   },
-  picture: {
+  thumbnail: {
     alignItems: 'center',
     borderRadius: RADII.field,
     height: THUMBNAIL_SIZE,

@@ -1,4 +1,5 @@
 import { MAX_FIELD_LENGTHS } from '../../benefits/detailsSchema';
+import { removeNonDigits } from '../../removeNonDigits';
 import type { ParsedText } from '../text/parseText';
 import {
   createSpan,
@@ -42,8 +43,10 @@ const ORDINARY_WORD =
   /^(?:NEEDED|REQUIRED|NECESSARY|BELOW|ABOVE|VALID|EXPIRES?|EXP|ONLINE|ONLY|COPY|COPIED|HERE|AND|FOR|THE|THIS|YOUR|WITH|WHEN|WILL|STOP|HELP|PIN|CODE|PROMO|COUPON|NUMBER|APPLIED|APP|NOW|URL|SMS|MMS|QR|FREE|TODAY)$/;
 // "240ML"
 const MEASUREMENT = /^\d+(?:ML|KG|KCAL|GB|KRW|WON|P)$/;
+// " " in "AB12 CD34"
+const WHITESPACE = /\s/g;
 
-/** Reminders show only a part of the number, which is useless at the till. */
+/** An issuer's reminder message masks part of the number, so it cannot be redeemed. */
 export function isMaskedCode(
   { maskedText }: ParsedText,
   { end }: Span,
@@ -55,7 +58,7 @@ export function toNumericCode(
   digits: Span,
   { min, max }: typeof LABELLED_DIGIT_COUNT,
 ): Span | undefined {
-  const text = digits.text.replace(/\D/g, '');
+  const text = removeNonDigits(digits.text);
   return text.length >= min && text.length <= max
     ? { ...digits, text }
     : undefined;
@@ -68,7 +71,7 @@ export function toWordCode(
   if (!word) {
     return undefined;
   }
-  const text = word.text.replace(/\s/g, '');
+  const text = word.text.replace(WHITESPACE, '');
   const isCode =
     text.length <= MAX_FIELD_LENGTHS.code &&
     CODE_WORD.test(text) &&
@@ -86,14 +89,14 @@ export function readCodeAt(
   limit = Infinity,
 ): Span | undefined {
   const { maskedText } = parsed;
-  const window = createSpan(
+  const searchSpan = createSpan(
     maskedText.slice(
       offset,
       Math.min(limit, offset + MAX_FIELD_LENGTHS.code + CONTEXT_LENGTH),
     ),
     offset,
   );
-  const value = removePrefix(window, CODE_PREFIX);
+  const value = removePrefix(searchSpan, CODE_PREFIX);
   const repairedValue = createSpan(
     parsed.repairedText.slice(value.start, value.end),
     value.start,
@@ -108,6 +111,6 @@ export function readCodeAt(
     digits && !spacedGroups
       ? toNumericCode(digits, LABELLED_DIGIT_COUNT)
       : (toWordCode(parsed, spacedGroups ?? matchSpan(value, LEADING_WORD)) ??
-        matchSpan(window, QUOTED_WORD));
+        matchSpan(searchSpan, QUOTED_WORD));
   return code && !isMaskedCode(parsed, code) ? code : undefined;
 }

@@ -1,12 +1,8 @@
 import type { TextRange } from '../../../types/extraction.types';
 import type { LabelKind } from '../data/labels';
+import { selectAll, selectFirst } from '../selectDefined';
 import { getSegments, type ParsedText } from '../text/parseText';
-import {
-  findMatches,
-  joinPatterns,
-  selectAll,
-  selectFirst,
-} from '../text/patterns';
+import { findMatches, joinPatterns } from '../text/patterns';
 import {
   createSpan,
   findRangeAt,

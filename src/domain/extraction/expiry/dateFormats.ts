@@ -160,12 +160,17 @@ const PERIOD_END_FORMATS: DateFormat[] = [
 
 /** Every match of a group contains its `marker`, so a text without one skips the group. */
 export const DATE_FORMAT_GROUPS = [
+  // "2027"
   { marker: /20\d\d(?!년)/, formats: FULL_YEAR_FORMATS },
+  // "6/13"
   {
     marker: /\d ?[./-] ?\d\d?(?!\d)(?<!20\d\d[./-]\d\d?(?:[./-]\d\d?)?)/,
     formats: SHORT_FORMATS,
   },
+  // "3월"
   { marker: /\d ?[년월윌웜웰일]/, formats: KOREAN_FORMATS },
+  // "Sept"
   { marker: new RegExp(MONTH, 'i'), formats: MONTH_NAME_FORMATS },
+  // "말" in "연말", or "end of"
   { marker: /[달말]|[금당]월|end of/i, formats: PERIOD_END_FORMATS },
 ];

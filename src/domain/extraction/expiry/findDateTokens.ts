@@ -1,7 +1,8 @@
 import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
+import { selectAll } from '../selectDefined';
 import type { ParsedText } from '../text/parseText';
-import { findMatches, selectAll } from '../text/patterns';
+import { findMatches } from '../text/patterns';
 import { getTextBefore, removeOverlaps } from '../text/spans';
 import { getMonthNumber, getYearNumber, parseWeekday } from './calendar';
 import { DATE_FORMAT_GROUPS } from './dateFormats';

@@ -3,7 +3,7 @@ import { getDay } from 'date-fns/getDay';
 import type { CalendarDate } from '../../../types/benefit.types';
 import type { TextRange } from '../../../types/extraction.types';
 import { parseCalendarDate, toCalendarDate } from '../../dates';
-import { selectFirst } from '../text/patterns';
+import { selectFirst } from '../selectDefined';
 import { parseWeekday } from './calendar';
 
 type Duration = Partial<Record<'days' | 'weeks' | 'months' | 'years', number>>;

@@ -131,5 +131,5 @@ export function getDateRole(
   ) {
     return undefined;
   }
-  return ROLE_RULES.find(([, applies]) => applies(context))?.[0];
+  return ROLE_RULES.find(([, predicate]) => predicate(context))?.[0];
 }

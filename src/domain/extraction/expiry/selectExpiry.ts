@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../../types/benefit.types';
+import { selectAll, selectFirst } from '../selectDefined';
 import { getSegments, type ParsedText } from '../text/parseText';
-import { selectAll, selectFirst } from '../text/patterns';
 import type { Span } from '../text/spans';
 import type { DateMention } from './findDates';
 import { findRelativeExpiry, type RelativeExpiry } from './findRelativeExpiry';

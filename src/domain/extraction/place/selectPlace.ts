@@ -1,6 +1,7 @@
 import { DISCOUNT, SPONSOR } from '../data/vocabulary';
+import { selectFirst } from '../selectDefined';
 import { getSegments, type ParsedText } from '../text/parseText';
-import { findMatches, selectFirst } from '../text/patterns';
+import { findMatches } from '../text/patterns';
 import { createSpan, findRangeAt, type Span } from '../text/spans';
 import type { ProductLines } from '../title/findProductLines';
 import { ENGLISH_NAME_PATTERNS, KOREAN_NAME_PATTERNS } from './namePatterns';

@@ -1,5 +1,6 @@
 import englishChains from '../data/englishChains.json';
 import koreanChains from '../data/koreanChains.json';
+import { HANGUL } from './hangul';
 import { createMisreadIndex, findMisreadWord } from './misreadIndex';
 import { createPhraseIndex, findPhrases } from './phraseIndex';
 import { createSpan, getTextBefore, removeOverlaps, type Span } from './spans';
@@ -8,8 +9,6 @@ const CONTEXT_LENGTH = 12;
 /** Shorter names also occur as ordinary words: "공차기", "pret". */
 const MIN_DISTINCT_KOREAN_LENGTH = 3;
 const MIN_DISTINCT_ENGLISH_LENGTH = 5;
-// "가"
-export const HANGUL = /[가-힣]/;
 // "에서" after "설빙"
 const KOREAN_WORD_END =
   /^(?:[^가-힣]|$|에서|[은는이가의을를도](?![가-힣])|쿠폰|기프|상품권|매장|앱)/;

@@ -1,7 +1,7 @@
 import type { TextRange } from '../../../types/extraction.types';
 import { LABELS, QUALIFIED_LABELS, type LabelKind } from '../data/labels';
+import { selectAll } from '../selectDefined';
 import { createMisreadIndex, findMisreadWord } from './misreadIndex';
-import { selectAll } from './patterns';
 import {
   createPhraseIndex,
   findPhrases,

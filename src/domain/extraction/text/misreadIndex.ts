@@ -1,23 +1,12 @@
-import { isHangulCode } from './phraseIndex';
+import { getJamoIndexes, isHangulCode } from './hangul';
 
 /** Lists Korean words under their first and last syllable; one misreading leaves either intact. */
 type MisreadIndex<Value> = Map<number, { word: string; value: Value }[]>;
 
 const MIN_WORD_LENGTH = 3;
-const FIRST_SYLLABLE_CODE = 0xac00;
-const VOWEL_COUNT = 21;
-const FINAL_CONSONANT_COUNT = 28;
+
 // "유효기간"
 const HANGUL_WORD = /^[가-힣]+$/;
-
-function getJamoIndexes(syllable: string): number[] {
-  const offset = syllable.charCodeAt(0) - FIRST_SYLLABLE_CODE;
-  return [
-    Math.floor(offset / FINAL_CONSONANT_COUNT / VOWEL_COUNT),
-    Math.floor(offset / FINAL_CONSONANT_COUNT) % VOWEL_COUNT,
-    offset % FINAL_CONSONANT_COUNT,
-  ];
-}
 
 /** Recognition turns a syllable into a symbol, or changes one of its three jamo. */
 function isMisreading(character: string, syllable: string): boolean {

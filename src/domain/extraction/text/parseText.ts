@@ -1,7 +1,7 @@
 import type { LabelKind } from '../data/labels';
-import { findChains, HANGUL } from './findChains';
+import { findChains } from './findChains';
+import { HANGUL, isHangulCode } from './hangul';
 import { normalizeText } from './normalizeText';
-import { isHangulCode } from './phraseIndex';
 import { repairDigits } from './repairDigits';
 import { createSpan, MASK_CHARACTER, type Span } from './spans';
 import {

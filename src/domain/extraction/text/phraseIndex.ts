@@ -1,4 +1,5 @@
 import type { TextRange } from '../../../types/extraction.types';
+import { isHangulCode } from './hangul';
 
 /** A trie of character codes that ignores case, spaces and the punctuation inside names. */
 interface PhraseIndex<Value> {
@@ -28,10 +29,6 @@ function getKey(code: number): number {
     return LATIN_1_KEYS[code];
   }
   return code === CURLY_APOSTROPHE_CODE ? IGNORED_KEY : code;
-}
-
-export function isHangulCode(code: number): boolean {
-  return code >= 0xac00 && code <= 0xd7a3;
 }
 
 function isAlphanumericCode(code: number): boolean {

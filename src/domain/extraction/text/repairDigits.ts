@@ -1,6 +1,6 @@
 // "2O27" or "l0": digits mixed with their lookalikes
 const MISREAD_NUMBER = /\b(?:\d{1,24}[OoIl]|[OoIl]{1,3}\d)[\dOoIl]{0,24}\b/g;
-// "O"
+// "O" in "2O27"
 const LETTER = /\D/g;
 
 /** Replaces letters that recognition returns for 0 and 1. Offsets do not change. */

@@ -8,7 +8,8 @@ import {
   SCREEN_TEXT,
   SENTENCE,
 } from '../data/vocabulary';
-import { findMisreadChain, HANGUL } from '../text/findChains';
+import { findMisreadChain } from '../text/findChains';
+import { HANGUL } from '../text/hangul';
 import type { ParsedText } from '../text/parseText';
 import { findRangeAt, splitSpan, trimSpan, type Span } from '../text/spans';
 import type { Line } from '../text/splitSegments';

@@ -1,6 +1,7 @@
 import { GENERIC_NAME } from '../data/vocabulary';
+import { selectFirst } from '../selectDefined';
 import type { ParsedText } from '../text/parseText';
-import { findMatches, selectFirst } from '../text/patterns';
+import { findMatches } from '../text/patterns';
 import {
   createSpan,
   getTextBefore,

@@ -26,7 +26,7 @@ interface KnownFields {
 interface Layout {
   parsed: ParsedText;
   headings: Heading[];
-  /** The last brand line above the fields. The product picture repeats the brand. */
+  /** The last brand line above the fields. The product image repeats the brand. */
   brandLine?: Heading;
   /** The offset of the first code, date or place below a product heading. */
   fieldsStart: number;

@@ -6,8 +6,9 @@ import {
   PRODUCT,
   SENTENCE,
 } from '../data/vocabulary';
+import { selectFirst } from '../selectDefined';
 import { getSegments, type ParsedText } from '../text/parseText';
-import { joinPatterns, selectFirst } from '../text/patterns';
+import { joinPatterns } from '../text/patterns';
 import {
   createSpan,
   removePrefix,
