@@ -11,6 +11,10 @@ const JNI_DIRECTORY = 'android/app/src/main/jni';
 const RESOURCE_GLOB = 'android/app/src/main/res/*/*';
 /** Matches "@color/brand", but not a resource of AppCompat, whose names start with "abc_". */
 const APP_RESOURCE_PATTERN = /@[a-z]+\/(?!abc_)\w+/g;
+/** Captures the name in "smallIcon: 'ic_notification'". */
+const SMALL_ICON_PATTERN = /smallIcon: '(\w+)'/;
+/** Matches "../cpp/TimeZoneCache.cpp". */
+const CPP_PATH_PATTERN = /\S+\.cpp/g;
 
 function parseElements(filePath: string): Element[] {
   const parser = new DOMParser({ onError: onWarningStopParsing });
@@ -46,7 +50,7 @@ function checkResourceReferences(): void {
     }
   }
 
-  const smallIcon = /smallIcon: '(\w+)'/.exec(
+  const smallIcon = SMALL_ICON_PATTERN.exec(
     readText('src/native/notifier.ts'),
   )?.[1];
   assert(
@@ -73,7 +77,7 @@ function checkMetricsUploadIsRemoved(): void {
 
 function checkCppSources(): void {
   const sourcePaths = readText(`${JNI_DIRECTORY}/CMakeLists.txt`)
-    .match(/\S+\.cpp/g)
+    .match(CPP_PATH_PATTERN)
     ?.map(sourcePath => path.join(JNI_DIRECTORY, sourcePath));
   assert.deepEqual(
     sourcePaths?.sort(),

@@ -10,6 +10,11 @@ interface AutolinkingConfig {
   >;
 }
 
+/** Matches "- (void)recognizeImage:(NSString *)imageUri", up to its semicolon. */
+const RECOGNITION_METHOD_PATTERN = /^- \(void\)recognize[^;]+/gm;
+/** Matches the space in "NSString *". */
+const WHITESPACE_PATTERN = /\s/g;
+
 export function checkPatches(): void {
   // A warning means that the installed version differs from the version in the patch's file name.
   runCommand('patch-package', ['--error-on-fail', '--error-on-warn']);
@@ -39,7 +44,7 @@ function readGeneratedFile(directory: string, fileName: string): string {
 }
 
 function removeWhitespace(text: string): string {
-  return text.replace(/\s/g, '');
+  return text.replace(WHITESPACE_PATTERN, '');
 }
 
 export function checkCodegen(outputDirectory: string): void {
@@ -64,7 +69,7 @@ export function checkCodegen(outputDirectory: string): void {
   const declarations = readGeneratedFile(
     outputDirectory,
     'TilldaySpecs.h',
-  ).match(/^- \(void\)recognize[^;]+/gm);
+  ).match(RECOGNITION_METHOD_PATTERN);
   const implementation = removeWhitespace(
     readText('ios/Tillday/TLDVisionRecognizer.mm'),
   );

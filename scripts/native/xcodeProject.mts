@@ -25,6 +25,7 @@ interface ProjectObject {
   fileRef: string;
 }
 
+/** Matches "13B07F861A680F5B00A75B9A". */
 const OBJECT_ID_PATTERN = /\b[0-9A-F]{24}\b/g;
 
 const projectText = readText('ios/Tillday.xcodeproj/project.pbxproj');
