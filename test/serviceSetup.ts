@@ -1,7 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { lightFormat } from 'date-fns';
-
 import { createServices, type Services } from '../src/services/createServices';
 import { getSignedInAccount } from '../src/services/stores';
 import type { Benefit } from '../src/types/benefit.types';
@@ -88,33 +86,6 @@ export async function switchAccount(
   await services.session.signOut();
   await signInWithEmail(services, adapters, email);
   await waitForBackgroundTasks();
-}
-
-export function getBenefits(services: Services): Benefit[] {
-  return services.stores.benefits.getState().benefits;
-}
-
-export function getImportQueue(services: Services) {
-  return services.stores.imports.getState().queue;
-}
-
-export function getSnackbarText(services: Services): string | undefined {
-  return services.stores.snackbar.getState().message?.text;
-}
-
-export function getImageFileNames(adapters: FakeAdapters): string[] {
-  return [...adapters.imageStorage.files.keys()];
-}
-
-export function formatLocalTime(date: Date): string {
-  return lightFormat(date, 'yyyy-MM-dd HH:mm');
-}
-
-/** Returns the local time of each pending notification, soonest first. */
-export function getNotificationTimes(adapters: FakeAdapters): string[] {
-  return adapters.notifier.pendingNotifications.map(({ fireAt }) =>
-    formatLocalTime(fireAt),
-  );
 }
 
 export async function saveBackupBytes(

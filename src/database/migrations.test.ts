@@ -2,14 +2,13 @@ import { readFileSync } from 'node:fs';
 
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import { buildImageBytes } from '../../test/fakes/imageBytes';
+import { launchServices, restartServices } from '../../test/serviceSetup';
+import { VERSION_1_BENEFITS } from '../../test/fixtures/database/version1Benefits';
+import version1Settings from '../../test/fixtures/database/version1Settings.json';
 import {
   getImageFileNames,
   getNotificationTimes,
-  launchServices,
-  restartServices,
-} from '../../test/serviceSetup';
-import { VERSION_1_BENEFITS } from '../../test/fixtures/database/version1Benefits';
-import version1Settings from '../../test/fixtures/database/version1Settings.json';
+} from '../../test/stateQueries';
 
 const VERSION_1_DUMP = readFileSync(
   require.resolve('../../test/fixtures/database/version1.sql'),

@@ -1,4 +1,4 @@
-import { formatLocalTime } from '../../test/serviceSetup';
+import { formatLocalTime } from '../../test/stateQueries';
 import {
   getDaysUntilExpiry,
   parseCalendarDate,

@@ -1,15 +1,17 @@
 import { buildBenefit } from '../../test/builders';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getBenefits,
-  getImageFileNames,
-  getSnackbarText,
   restartServices,
   seedBenefits,
   setUpSignedInPhone,
   switchAccount,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
+import {
+  getBenefits,
+  getImageFileNames,
+  getSnackbarText,
+} from '../../test/stateQueries';
 import { AccountMismatchError } from './accountDeletion.service';
 
 const EMAIL = 'second@example.com';

@@ -1,13 +1,12 @@
 import { buildBenefit, buildVariedBenefits } from '../../test/builders';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getBenefits,
-  getImageFileNames,
   launchServices,
   restartServices,
   setUpSignedInPhone,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
+import { getBenefits, getImageFileNames } from '../../test/stateQueries';
 
 describe('launch', () => {
   it.each([0, 150, 1500])(

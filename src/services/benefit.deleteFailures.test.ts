@@ -1,13 +1,15 @@
 import { buildBenefit } from '../../test/builders';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getBenefits,
-  getImageFileNames,
-  getNotificationTimes,
   restartServices,
   setUpSignedInPhone,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
+import {
+  getBenefits,
+  getImageFileNames,
+  getNotificationTimes,
+} from '../../test/stateQueries';
 
 const deletedBenefit = buildBenefit({
   id: 'deleted',

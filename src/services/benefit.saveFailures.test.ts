@@ -1,14 +1,16 @@
 import { buildDetails } from '../../test/builders';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getBenefits,
-  getImageFileNames,
-  getImportQueue,
-  getNotificationTimes,
   restartServices,
   setUpSignedInPhone,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
+import {
+  getBenefits,
+  getImageFileNames,
+  getImportQueue,
+  getNotificationTimes,
+} from '../../test/stateQueries';
 
 const REMINDER_TIMES = [
   '2027-01-11 09:00',

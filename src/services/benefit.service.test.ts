@@ -1,13 +1,12 @@
 import { buildBenefit, buildDetails } from '../../test/builders';
 import { buildImageBytes } from '../../test/fakes/imageBytes';
 import { suspendCall } from '../../test/fakes/suspendCall';
+import { restartServices, setUpSignedInPhone } from '../../test/serviceSetup';
 import {
   getBenefits,
   getImageFileNames,
   getImportQueue,
-  restartServices,
-  setUpSignedInPhone,
-} from '../../test/serviceSetup';
+} from '../../test/stateQueries';
 import { StorageFullError } from '../domain/StorageFullError';
 
 const NOW = new Date(2027, 0, 8, 12);

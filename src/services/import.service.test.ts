@@ -2,9 +2,6 @@ import { buildDetails } from '../../test/builders';
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getImageFileNames,
-  getImportQueue,
-  getSnackbarText,
   launchServices,
   restartServices,
   setUpSignedInPhone,
@@ -12,6 +9,11 @@ import {
   switchAccount,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
+import {
+  getImageFileNames,
+  getImportQueue,
+  getSnackbarText,
+} from '../../test/stateQueries';
 
 function addSourceFiles(adapters, fileCount) {
   return Array.from({ length: fileCount }, () =>

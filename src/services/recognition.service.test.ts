@@ -1,12 +1,12 @@
 import { buildDetails } from '../../test/builders';
 import { buildRecognition } from '../../test/fakes/fakeImageRecognizer';
 import {
-  getImportQueue,
   restartServices,
   setUpSignedInPhone,
   switchAccount,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
+import { getImportQueue } from '../../test/stateQueries';
 
 const getStatuses = services =>
   getImportQueue(services).map(({ recognitionStatus }) => recognitionStatus);

@@ -2,15 +2,15 @@ import { buildDetails } from '../../test/builders';
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getBenefits,
   restartServices,
   setUpSignedInPhone,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
+import { getBenefits } from '../../test/stateQueries';
 
-function setUpPhone(permissionStatus, promptAnswer) {
+function setUpPhone(permissionStatus, promptResult) {
   const adapters = createFakeAdapters();
-  Object.assign(adapters.notifier, { permissionStatus, promptAnswer });
+  Object.assign(adapters.notifier, { permissionStatus, promptResult });
   jest.spyOn(adapters.systemSettings, 'openNotificationSettings');
   return setUpSignedInPhone([], adapters);
 }
@@ -37,13 +37,16 @@ describe.each([
     ['denied', 0],
   ])(
     'asks at the first save, and when %s schedules %d notifications',
-    async (answer, expectedCount) => {
-      const { adapters, services } = await setUpPhone(initialStatus, answer);
+    async (promptResult, expectedCount) => {
+      const { adapters, services } = await setUpPhone(
+        initialStatus,
+        promptResult,
+      );
 
       await saveBenefit(services);
 
       expect(services.stores.reminders.getState().permissionStatus).toBe(
-        answer,
+        promptResult,
       );
       expect(adapters.notifier.pendingNotifications).toHaveLength(
         expectedCount,

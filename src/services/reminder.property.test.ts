@@ -4,13 +4,13 @@ import fc from 'fast-check';
 import { buildDetails } from '../../test/builders';
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import {
-  getBenefits,
   launchServices,
   restartServices,
   switchAccount,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
 import { predictReminders } from '../../test/fakes/reminderModel';
+import { getBenefits } from '../../test/stateQueries';
 
 // Los Angeles changes its clocks on 14 March and Auckland on 4 April.
 const START_TIME = new Date(2027, 2, 10, 12);
@@ -164,7 +164,7 @@ async function expectSoonestReminders({ adapters, model }) {
 async function checkSteps(steps) {
   const adapters = createFakeAdapters();
   adapters.clock.setNow(START_TIME);
-  adapters.notifier.promptAnswer = 'denied';
+  adapters.notifier.promptResult = 'denied';
   const state = {
     adapters,
     services: await launchServices(adapters),

@@ -1,11 +1,11 @@
 import { buildBenefit, buildDetails } from '../../test/builders';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getNotificationTimes,
   restartServices,
   setUpSignedInPhone,
   waitForBackgroundTasks,
 } from '../../test/serviceSetup';
+import { getNotificationTimes } from '../../test/stateQueries';
 import { toCalendarDate } from '../domain/dates';
 
 const benefit = buildBenefit({ id: 'latte' });

@@ -2,16 +2,18 @@ import { buildBenefit } from '../../test/builders';
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getBenefits,
-  getImageFileNames,
-  getImportQueue,
-  getNotificationTimes,
   launchServices,
   restartServices,
   setUpSignedInPhone,
   signInWithEmail,
   switchAccount,
 } from '../../test/serviceSetup';
+import {
+  getBenefits,
+  getImageFileNames,
+  getImportQueue,
+  getNotificationTimes,
+} from '../../test/stateQueries';
 
 const getAccount = services => services.stores.session.getState().account;
 

@@ -1,9 +1,6 @@
 import { buildBenefit } from '../../test/builders';
-import {
-  getBenefits,
-  restartServices,
-  setUpSignedInPhone,
-} from '../../test/serviceSetup';
+import { restartServices, setUpSignedInPhone } from '../../test/serviceSetup';
+import { getBenefits } from '../../test/stateQueries';
 
 const getSettings = services => services.stores.settings.getState();
 

@@ -1,14 +1,17 @@
 import { buildBenefit } from '../../test/builders';
+import { SQL_WRITE } from '../../test/fakes/fakeDatabase';
 import { suspendCall } from '../../test/fakes/suspendCall';
 import {
-  getBenefits,
-  getImageFileNames,
-  getSnackbarText,
   restartServices,
   seedBenefits,
   setUpSignedInPhone,
   switchAccount,
 } from '../../test/serviceSetup';
+import {
+  getBenefits,
+  getImageFileNames,
+  getSnackbarText,
+} from '../../test/stateQueries';
 import { StorageFullError } from '../domain/StorageFullError';
 
 describe('expiry', () => {
@@ -52,10 +55,7 @@ describe('expiry', () => {
   it('still launches with every benefit when the disk is full', async () => {
     const { adapters } = await setUpSignedInPhone([buildBenefit()]);
     adapters.clock.advanceTime({ days: 11 });
-    adapters.database.failStatements(
-      /^(INSERT|UPDATE|DELETE)/,
-      new StorageFullError(),
-    );
+    adapters.database.failStatements(SQL_WRITE, new StorageFullError());
 
     const services = await restartServices(adapters);
 

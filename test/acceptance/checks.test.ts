@@ -9,11 +9,9 @@ import {
   getField,
   getHeading,
   getImageUri,
-  getNotificationTimes,
   getRow,
   getRowTitles,
   getTaggedFieldLabels,
-  readStoredTitles,
 } from '../app/queries';
 import { renderApp, renderSignedOutApp, restartApp } from '../app/renderApp';
 import { returnToForeground, shareItems } from '../app/systemEvents';
@@ -30,6 +28,7 @@ import {
 } from '../app/userActions';
 import { buildBenefit } from '../builders';
 import { buildImageBytes } from '../fakes/imageBytes';
+import { getNotificationTimes, readStoredTitles } from '../stateQueries';
 
 it('check 1: Home shows the empty state and the add button after a fresh install', async () => {
   const adapters = await renderSignedOutApp();
@@ -103,7 +102,7 @@ it('check 6: changing the reminder time to 20:00 moves every pending reminder', 
   const adapters = await renderApp([buildBenefit({ expiresOn: '2027-01-18' })]);
   await selectTab('Settings');
 
-  adapters.dateTimePicker.queueAnswer(new Date(2027, 0, 8, 20));
+  adapters.dateTimePicker.queueResult(new Date(2027, 0, 8, 20));
   await pressButton('Reminder time, 09:00');
 
   expect(getNotificationTimes(adapters)).toEqual([

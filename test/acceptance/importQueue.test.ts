@@ -4,11 +4,12 @@ import { renderApp, restartApp } from '../app/renderApp';
 import { shareText } from '../app/systemEvents';
 import { pressButton } from '../app/userActions';
 import { buildBenefit } from '../builders';
+import { SQL_WRITE } from '../fakes/fakeDatabase';
 
 it('reaches Home after Cancel when the database rejects every write', async () => {
   const adapters = await renderApp([buildBenefit({ title: 'Latte' })]);
   await shareText(adapters, buildCouponText('Cake'));
-  adapters.database.failStatements(/^\s*(INSERT|UPDATE|DELETE)/);
+  adapters.database.failStatements(SQL_WRITE);
 
   await pressButton('Cancel');
 

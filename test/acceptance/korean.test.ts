@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCouponText, buildGiftCard } from '../app/coupons';
-import { getButton, getHeading, getNotificationBodies } from '../app/queries';
+import { getButton, getHeading } from '../app/queries';
 import { launchApp, renderApp } from '../app/renderApp';
 import { returnToForeground } from '../app/systemEvents';
 import { fillField, pressButton, selectTab } from '../app/userActions';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { getNotificationBodies } from '../stateQueries';
 
 const BENEFIT = buildGiftCard({
   title: '금액권',

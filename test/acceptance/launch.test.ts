@@ -3,16 +3,13 @@ import {
   buildCouponText,
   buildImageBenefit,
 } from '../app/coupons';
-import {
-  getField,
-  getHeading,
-  getNotificationTimes,
-  getRowTitles,
-} from '../app/queries';
+import { getField, getHeading, getRowTitles } from '../app/queries';
 import { launchApp } from '../app/renderApp';
 import { shareText } from '../app/systemEvents';
 import { openBenefit, pickImages, pressButton } from '../app/userActions';
+import { SQL_WRITE } from '../fakes/fakeDatabase';
 import { setUpSignedInPhone } from '../serviceSetup';
+import { getNotificationTimes } from '../stateQueries';
 
 function setUpPhone() {
   return setUpSignedInPhone([buildImageBenefit({ title: 'Latte' })]);
@@ -44,7 +41,7 @@ describe('a signed-in launch', () => {
 
   it('shows the benefits when the database rejects every write', async () => {
     const { adapters } = await setUpPhone();
-    adapters.database.failStatements(/^\s*(INSERT|UPDATE|DELETE)/);
+    adapters.database.failStatements(SQL_WRITE);
 
     await launchApp(adapters);
 

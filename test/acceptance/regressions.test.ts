@@ -17,11 +17,8 @@ import {
   getField,
   getHeading,
   getImageUri,
-  getNotificationBodies,
-  getNotificationTimes,
   getRow,
   getRowTitles,
-  readStoredTitles,
 } from '../app/queries';
 import { renderApp, restartApp } from '../app/renderApp';
 import {
@@ -41,6 +38,12 @@ import {
 } from '../app/userActions';
 import { buildBenefit } from '../builders';
 import { buildImageBytes } from '../fakes/imageBytes';
+import {
+  getImageFileNames,
+  getNotificationBodies,
+  getNotificationTimes,
+  readStoredTitles,
+} from '../stateQueries';
 
 describe('reminders', () => {
   it('regression: 150 active benefits schedule the soonest 49 reminders and one overflow notification', async () => {
@@ -100,7 +103,7 @@ describe('checkout', () => {
     await restartApp(adapters);
     await openBenefit('Latte');
 
-    const [fileName] = adapters.imageStorage.files.keys();
+    const [fileName] = getImageFileNames(adapters);
     expect(getImageUri(getButton('Show the image full screen'))).toBe(
       `file:///moved/images/${fileName}`,
     );

@@ -2,13 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openAccountDeletion } from '../app/accountActions';
 import { addCouponImages } from '../app/coupons';
-import {
-  getCheckedLabels,
-  getField,
-  getHeading,
-  getNotificationBodies,
-  getNotificationTimes,
-} from '../app/queries';
+import { getCheckedLabels, getField, getHeading } from '../app/queries';
 import { launchApp, renderApp, terminateApp } from '../app/renderApp';
 import { tapNotification } from '../app/systemEvents';
 import {
@@ -22,6 +16,7 @@ import {
 } from '../app/userActions';
 import { buildBenefit } from '../builders';
 import { setUpSignedInPhone } from '../serviceSetup';
+import { getNotificationBodies, getNotificationTimes } from '../stateQueries';
 
 describe('choosing reminders on Confirm', () => {
   it.each([

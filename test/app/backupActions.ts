@@ -1,13 +1,12 @@
 import type { Benefit } from '../../src/types/benefit.types';
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
-import { setUpSignedInPhone } from '../serviceSetup';
+import { saveBackupBytes, setUpSignedInPhone } from '../serviceSetup';
 import { pressButton, selectTab } from './userActions';
 
 /** Returns the file that another phone saves for benefits. */
 export async function createBackupFile(benefits: Benefit[]) {
   const { adapters, services } = await setUpSignedInPhone(benefits);
-  await services.backup.saveBackup(() => {});
-  return adapters.backupFiles.savedFiles[0].bytes;
+  return saveBackupBytes(services, adapters);
 }
 
 export async function openBackupScreen(): Promise<void> {

@@ -1,8 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { format } from 'date-fns';
 import type { TestInstance } from 'test-renderer';
-
-import type { FakeAdapters } from '../fakes/createFakeAdapters';
 
 // "Maple Coffee Latte Until Fri, 8 Jan expires today" and "Latte Used today"
 const ROW_NAME = / (Until|Used|Expired) /;
@@ -82,23 +79,4 @@ export function getTaggedFieldLabels(): string[] {
 
 export function getImageUri(container: TestInstance): string {
   return queryAllByType('Image', container)[0].props.source.uri;
-}
-
-/** The local fire times of the pending notifications, soonest first. */
-export function getNotificationTimes({ notifier }: FakeAdapters): string[] {
-  return notifier.pendingNotifications.map(({ fireAt }) =>
-    format(fireAt, 'yyyy-MM-dd HH:mm'),
-  );
-}
-
-export function getNotificationBodies({ notifier }: FakeAdapters): string[] {
-  return notifier.pendingNotifications.map(({ body }) => body);
-}
-
-/** The titles in SQLite, for every account and status, in alphabetical order. */
-export async function readStoredTitles({ database }: FakeAdapters) {
-  const rows = await database.execute(
-    'SELECT title FROM benefits ORDER BY title',
-  );
-  return rows.map(row => row.title);
 }

@@ -108,7 +108,7 @@ export async function pickExpiryDate(
   { dateTimePicker }: FakeAdapters,
   expiresOn: string,
 ): Promise<void> {
-  dateTimePicker.queueAnswer(parseISO(expiresOn));
+  dateTimePicker.queueResult(parseISO(expiresOn));
   await pressButton(/^Expiry date/);
 }
 

@@ -8,6 +8,8 @@ import type {
 
 // "SELECT * FROM session" or "PRAGMA user_version"
 const SQL_READ = /^(SELECT|PRAGMA user_version$)/;
+// "DELETE FROM session"
+export const SQL_WRITE = /^\s*(INSERT|UPDATE|DELETE)/;
 
 interface FakeDatabase extends DatabaseConnection {
   /** Every statement received, including the failed ones. */

@@ -1,19 +1,12 @@
-import type { PickerMode } from '../../src/types/adapters.types';
-
 export function createFakeDateTimePicker() {
-  const answers: (Date | null)[] = [];
-  const openedDialogs: { mode: PickerMode; value: Date }[] = [];
+  const results: (Date | null)[] = [];
 
   return {
     presentation: 'dialog' as const,
-    openedDialogs,
-    /** Each answer closes one dialog. Without one, the user cancels. */
-    queueAnswer(answer: Date | null): void {
-      answers.push(answer);
+    /** Each result closes one dialog. Without one, the user cancels. */
+    queueResult(result: Date | null): void {
+      results.push(result);
     },
-    async openDialog(mode: PickerMode, value: Date): Promise<Date | null> {
-      openedDialogs.push({ mode, value });
-      return answers.shift() ?? null;
-    },
+    openDialog: async (): Promise<Date | null> => results.shift() ?? null,
   };
 }

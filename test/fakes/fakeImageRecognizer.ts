@@ -8,7 +8,6 @@ import type {
 interface FakeImageRecognizer extends ImageRecognizer {
   requestedUris: string[];
   queueResult(recognition: Recognition): void;
-  queueError(error?: Error): void;
   /** The call stays pending until the test resolves or rejects it. */
   queueDeferredResult(): PromiseWithResolvers<Recognition>;
 }
@@ -37,9 +36,6 @@ export function createFakeImageRecognizer(): FakeImageRecognizer {
     requestedUris: [],
     queueResult(recognition) {
       responders.push(async () => recognition);
-    },
-    queueError(error = new Error('Text recognition failed')) {
-      responders.push(() => Promise.reject(error));
     },
     queueDeferredResult() {
       const deferred = Promise.withResolvers<Recognition>();

@@ -3,24 +3,17 @@ import type {
   Notifier,
   PermissionStatus,
 } from '../../src/types/adapters.types';
+import type { LocalNotification } from '../../src/types/reminder.types';
 import { createBufferedEmitter } from './createBufferedEmitter';
-
-interface FakeNotification {
-  id: string;
-  fireAt: Date;
-  title: string;
-  body: string;
-  benefitId: string | null;
-}
 
 interface FakeNotifier extends Notifier {
   calls: { operation: 'schedule' | 'cancel'; id: string }[];
   /** Soonest first. */
-  pendingNotifications: FakeNotification[];
-  deliveredNotifications: FakeNotification[];
+  pendingNotifications: LocalNotification[];
+  deliveredNotifications: LocalNotification[];
   permissionStatus: PermissionStatus;
   /** The status after requestPermission, unless permission is granted already. */
-  promptAnswer: 'granted' | 'denied';
+  promptResult: 'granted' | 'denied';
   promptCount: number;
   /** While set, scheduleNotification and cancelNotification reject with it. */
   error: Error | null;
@@ -52,7 +45,7 @@ export function createFakeNotifier(clock: Adapters['clock']): FakeNotifier {
     pendingNotifications: [],
     deliveredNotifications: [],
     permissionStatus: 'granted',
-    promptAnswer: 'granted',
+    promptResult: 'granted',
     promptCount: 0,
     error: null,
     async scheduleNotification(id, fireAt, title, body, benefitId) {
@@ -81,7 +74,7 @@ export function createFakeNotifier(clock: Adapters['clock']): FakeNotifier {
     async requestPermission() {
       fake.promptCount += 1;
       if (fake.permissionStatus !== 'granted') {
-        fake.permissionStatus = fake.promptAnswer;
+        fake.permissionStatus = fake.promptResult;
       }
     },
     subscribeToTaps: taps.subscribe,

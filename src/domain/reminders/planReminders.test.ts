@@ -1,5 +1,5 @@
 import { buildBenefit } from '../../../test/builders';
-import { formatLocalTime } from '../../../test/serviceSetup';
+import { formatLocalTime } from '../../../test/stateQueries';
 import { planReminders } from './planReminders';
 
 const NOW = new Date(2027, 0, 8, 12);

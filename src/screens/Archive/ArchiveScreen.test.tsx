@@ -6,7 +6,6 @@ import {
   getField,
   getHeading,
   getImageUri,
-  getNotificationTimes,
   getRow,
   getRowTitles,
   queryButton,
@@ -22,6 +21,7 @@ import {
   selectTab,
 } from '../../../test/app/userActions';
 import { buildBenefit } from '../../../test/builders';
+import { getNotificationTimes } from '../../../test/stateQueries';
 
 const IMAGE = { sourceType: 'image', imagePath: 'coupon.png' };
 

@@ -7,7 +7,6 @@ import {
   getField,
   getRowTitles,
   getTaggedFieldLabels,
-  readStoredTitles,
 } from '../../../test/app/queries';
 import { renderApp, restartApp } from '../../../test/app/renderApp';
 import { advanceTime, shareText } from '../../../test/app/systemEvents';
@@ -18,6 +17,7 @@ import {
   pressButton,
 } from '../../../test/app/userActions';
 import { buildRecognition } from '../../../test/fakes/fakeImageRecognizer';
+import { readStoredTitles } from '../../../test/stateQueries';
 
 describe('extracted text', () => {
   async function renderMessage(text = buildCouponText('Latte')) {

@@ -11,8 +11,6 @@ import {
   getField,
   getHeading,
   getImageUri,
-  getNotificationBodies,
-  getNotificationTimes,
   getRow,
   getRowTitles,
   getTaggedFieldLabels,
@@ -29,6 +27,11 @@ import {
   selectAddOption,
 } from '../../../test/app/userActions';
 import { buildBenefit } from '../../../test/builders';
+import {
+  getImageFileNames,
+  getNotificationBodies,
+  getNotificationTimes,
+} from '../../../test/stateQueries';
 
 describe('editing', () => {
   async function renderEditForm() {
@@ -148,7 +151,7 @@ describe('Add again', () => {
     await returnToForeground(adapters, { days: 8 });
 
     const fileName = getImageUri(getRow('Latte')).split('/').at(-1);
-    expect([...adapters.imageStorage.files.keys()]).toEqual([fileName]);
+    expect(getImageFileNames(adapters)).toEqual([fileName]);
   });
 });
 

@@ -7,7 +7,6 @@ import {
   getField,
   getHeading,
   getRowTitles,
-  readStoredTitles,
 } from '../../../test/app/queries';
 import { launchApp, renderApp, restartApp } from '../../../test/app/renderApp';
 import {
@@ -20,6 +19,7 @@ import {
   selectAddOption,
 } from '../../../test/app/userActions';
 import { setUpSignedInPhone } from '../../../test/serviceSetup';
+import { readStoredTitles } from '../../../test/stateQueries';
 
 async function renderDraft(fields = {}) {
   const adapters = await renderApp();
@@ -65,7 +65,7 @@ describe('manual entry', () => {
 
   it('keeps the date when the date dialog is cancelled', async () => {
     const { dateTimePicker } = await renderDraft({ expiresOn: '2027-03-05' });
-    dateTimePicker.queueAnswer(null);
+    dateTimePicker.queueResult(null);
 
     await pressButton(/^Expiry date/);
 

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addCouponImages, buildCouponText } from '../../../test/app/coupons';
-import {
-  getField,
-  getHeading,
-  getRowTitles,
-  readStoredTitles,
-} from '../../../test/app/queries';
+import { getField, getHeading, getRowTitles } from '../../../test/app/queries';
 import { renderApp, restartApp } from '../../../test/app/renderApp';
 import { advanceTime, shareText } from '../../../test/app/systemEvents';
 import {
@@ -18,6 +13,10 @@ import {
   pressWithinOneFrame,
   selectAddOption,
 } from '../../../test/app/userActions';
+import {
+  getImageFileNames,
+  readStoredTitles,
+} from '../../../test/stateQueries';
 
 async function renderBatch(titles = ['Cake', 'Latte', 'Pizza']) {
   const adapters = await renderApp();
@@ -82,12 +81,12 @@ it('stays on the same image when saving fails', async () => {
 
 it('discards the current input and its image copy on Skip', async () => {
   const adapters = await renderBatch();
-  const [, ...remainingFileNames] = adapters.imageStorage.files.keys();
+  const [, ...remainingFileNames] = getImageFileNames(adapters);
 
   await pressButton('Skip');
 
   expect(getHeading('2 of 3')).toBeOnTheScreen();
-  expect([...adapters.imageStorage.files.keys()]).toEqual(remainingFileNames);
+  expect(getImageFileNames(adapters)).toEqual(remainingFileNames);
   expect(await readStoredTitles(adapters)).toEqual([]);
 });
 

@@ -4,11 +4,9 @@ import { buildCouponText, buildImageBenefit } from '../../../test/app/coupons';
 import {
   getButton,
   getHeading,
-  getNotificationTimes,
   getRowTitles,
   getTopLayer,
   queryButton,
-  readStoredTitles,
 } from '../../../test/app/queries';
 import { renderApp } from '../../../test/app/renderApp';
 import {
@@ -24,6 +22,10 @@ import {
 } from '../../../test/app/userActions';
 import { buildBenefit } from '../../../test/builders';
 import { buildRecognition } from '../../../test/fakes/fakeImageRecognizer';
+import {
+  getNotificationTimes,
+  readStoredTitles,
+} from '../../../test/stateQueries';
 
 async function renderDetail(fields = {}) {
   const adapters = await renderApp([

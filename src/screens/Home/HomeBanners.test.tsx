@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { getNotificationTimes, getRowTitles } from '../../../test/app/queries';
+import { getRowTitles } from '../../../test/app/queries';
 import { renderApp, restartApp } from '../../../test/app/renderApp';
 import { returnToForeground } from '../../../test/app/systemEvents';
 import { enterDraft, pressButton } from '../../../test/app/userActions';
 import { buildBenefit } from '../../../test/builders';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
+import { getNotificationTimes } from '../../../test/stateQueries';
 
 function renderWithPermission(permissionStatus, benefits = []) {
   const adapters = createFakeAdapters();
   adapters.notifier.permissionStatus = permissionStatus;
-  adapters.notifier.promptAnswer = 'denied';
+  adapters.notifier.promptResult = 'denied';
   return renderApp(benefits, adapters);
 }
 

@@ -6,7 +6,7 @@ import {
   openAccountDeletion,
 } from '../../../test/app/accountActions';
 import { addCouponImages, buildImageBenefit } from '../../../test/app/coupons';
-import { getButton, readStoredTitles } from '../../../test/app/queries';
+import { getButton } from '../../../test/app/queries';
 import {
   renderApp,
   renderSignedOutApp,
@@ -14,6 +14,7 @@ import {
 } from '../../../test/app/renderApp';
 import { advanceTime, shareItems } from '../../../test/app/systemEvents';
 import { fillField, pressButton } from '../../../test/app/userActions';
+import { readStoredTitles } from '../../../test/stateQueries';
 
 const INTACT_DATA = {
   accountCount: 1,

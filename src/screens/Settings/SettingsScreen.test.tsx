@@ -10,7 +10,6 @@ import {
   getButton,
   getCheckedLabels,
   getHeading,
-  getNotificationTimes,
   getRowTitles,
 } from '../../../test/app/queries';
 import { renderApp, restartApp } from '../../../test/app/renderApp';
@@ -21,6 +20,7 @@ import {
   toggleCheckbox,
 } from '../../../test/app/userActions';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
+import { getNotificationTimes } from '../../../test/stateQueries';
 
 async function renderSettings() {
   const adapters = await renderApp([buildImageBenefit({ title: 'Latte' })]);
@@ -31,7 +31,7 @@ async function renderSettings() {
 async function changeReminderSettings({ dateTimePicker }) {
   await toggleCheckbox('2 weeks');
   await toggleCheckbox('1 day');
-  dateTimePicker.queueAnswer(new Date(2027, 0, 8, 20, 30));
+  dateTimePicker.queueResult(new Date(2027, 0, 8, 20, 30));
   await pressButton('Reminder time, 09:00');
 }
 
@@ -85,11 +85,11 @@ describe('reminder settings', () => {
     ['denied', 'Notifications, Off'],
   ])(
     'show the %s permission with a link to the system settings',
-    async (promptAnswer, buttonName) => {
+    async (promptResult, buttonName) => {
       const adapters = createFakeAdapters();
       Object.assign(adapters.notifier, {
         permissionStatus: 'undetermined',
-        promptAnswer,
+        promptResult,
       });
       const openSettings = jest.spyOn(
         adapters.systemSettings,

@@ -4,13 +4,12 @@ import { buildBenefit } from '../../../test/builders';
 import { buildImageBytes } from '../../../test/fakes/imageBytes';
 import { suspendCall } from '../../../test/fakes/suspendCall';
 import {
-  getBenefits,
-  getNotificationTimes,
   restartServices,
   restoreBackupBytes,
   setUpSignedInPhone,
   waitForBackgroundTasks,
 } from '../../../test/serviceSetup';
+import { getBenefits, getNotificationTimes } from '../../../test/stateQueries';
 import { serializeManifest } from '../../domain/backup/manifest';
 import { StorageFullError } from '../../domain/StorageFullError';
 

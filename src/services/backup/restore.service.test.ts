@@ -5,8 +5,6 @@ import { unzipSync, zipSync } from 'fflate';
 import { buildBenefit, buildVariedBenefits } from '../../../test/builders';
 import { buildImageBytes } from '../../../test/fakes/imageBytes';
 import {
-  getBenefits,
-  getImageFileNames,
   restartServices,
   restoreBackupBytes,
   saveBackupBytes,
@@ -15,6 +13,7 @@ import {
   waitForBackgroundTasks,
 } from '../../../test/serviceSetup';
 import { VERSION_1_BENEFITS } from '../../../test/fixtures/database/version1Benefits';
+import { getBenefits, getImageFileNames } from '../../../test/stateQueries';
 
 // "3b241101-e2bb-4255-8caf-4136c566a962.png"
 const GENERATED_FILE_NAME = /^[0-9a-f-]{36}\.(jpg|png)$/;
