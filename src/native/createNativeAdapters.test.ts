@@ -62,10 +62,15 @@ it.each([
   },
 );
 
-it('lists the languages and currencies in order of preference', () => {
+it('lists the languages in order of preference', () => {
   const { locale } = createNativeAdapters();
 
   expect(locale.getLanguageCodes()).toEqual(['ko', 'en']);
+});
+
+it('lists the currencies in order of preference', () => {
+  const { locale } = createNativeAdapters();
+
   expect(locale.getCurrencyCodes()).toEqual(['KRW', 'USD']);
 });
 

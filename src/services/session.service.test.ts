@@ -132,7 +132,7 @@ describe('the keychain', () => {
     expect(getBenefits(await restartServices(adapters))).toHaveLength(1);
   });
 
-  it('does not cost the single-use code when a write fails', async () => {
+  it('allows a retry with the same code after a failed write', async () => {
     const adapters = createFakeAdapters();
     const services = await launchServices(adapters);
     jest

@@ -66,7 +66,7 @@ it.each([
   ["Ben & Jo's", 0, "Latte at Ben & Jo's expires today"],
   [null, 3, 'Latte expires in 3 days'],
 ])(
-  'words the notification for the place %j and offset %i',
+  'formats the notification body for the place %j and offset %i',
   async (place, offsetDays, expectedBody) => {
     const adapters = await renderApp([
       buildBenefit({ title: 'Latte', place, offsets: [offsetDays] }),

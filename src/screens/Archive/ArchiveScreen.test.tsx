@@ -178,14 +178,23 @@ describe('the Detail of an archived row', () => {
     return adapters;
   }
 
-  it('is read-only', async () => {
+  it('shows the date of use', async () => {
     await renderArchivedDetail();
 
     expect(screen.getByText('Used on Tue, 5 Jan 2027')).toBeOnTheScreen();
-    expect(
-      queryButton(/^(Edit|Mark as used|Track a balance)$/),
-    ).not.toBeOnTheScreen();
   });
+
+  it.each(['Edit', 'Mark as used', /^Track a balance, /])(
+    'offers %s only after Restore',
+    async buttonName => {
+      await renderArchivedDetail();
+      expect(queryButton(buttonName)).not.toBeOnTheScreen();
+
+      await pressButton('Restore');
+
+      expect(getButton(buttonName)).toBeOnTheScreen();
+    },
+  );
 
   it('says when the image will be deleted', async () => {
     await renderArchivedDetail();
@@ -202,14 +211,6 @@ describe('the Detail of an archived row', () => {
 
     expect(screen.getByText('Image removed on 13 Jan.')).toBeOnTheScreen();
     expect(queryButton('Show the image full screen')).not.toBeOnTheScreen();
-  });
-
-  it('becomes active on Restore', async () => {
-    await renderArchivedDetail();
-
-    await pressButton('Restore');
-
-    expect(getButton('Mark as used')).toBeOnTheScreen();
   });
 
   it('returns to Archive after Delete', async () => {

@@ -187,10 +187,17 @@ describe('image recognition', () => {
     expect(screen.getAllByDisplayValue('')).toHaveLength(4);
   });
 
-  it('says when it fails and allows manual entry', async () => {
+  it('says when it fails', async () => {
+    const { failRecognition } = await renderPendingRecognition();
+
+    await failRecognition();
+
+    expect(screen.getByText("Couldn't read this image")).toBeOnTheScreen();
+  });
+
+  it('allows manual entry after it fails', async () => {
     const { adapters, failRecognition } = await renderPendingRecognition();
     await failRecognition();
-    expect(screen.getByText("Couldn't read this image")).toBeOnTheScreen();
 
     await fillField('Title', 'Mocha');
     await pickExpiryDate(adapters, '2027-04-01');

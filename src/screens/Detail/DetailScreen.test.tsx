@@ -174,7 +174,7 @@ describe('Mark as used', () => {
     expect(adapters.imageStorage.files.size).toBe(1);
   });
 
-  it('withdraws Undo after its timeout', async () => {
+  it('hides Undo after its timeout', async () => {
     const adapters = await renderDetail();
     await pressButton('Mark as used');
 

@@ -38,12 +38,17 @@ it.each(['100001', ' 100 001\n', 'Your code is 100001.'])(
   },
 );
 
-it('explains a wrong code and then accepts the right one', async () => {
-  const adapters = await renderCodeEntry();
+it('explains a wrong code', async () => {
+  await renderCodeEntry();
   await fillField('6-digit code', '999999');
   expect(
     screen.getByText(/^That code is wrong or has expired/),
   ).toBeOnTheScreen();
+});
+
+it('accepts the valid code after a wrong one', async () => {
+  const adapters = await renderCodeEntry();
+  await fillField('6-digit code', '999999');
 
   await pressButton('Retry');
   await enterLastCode(adapters);
@@ -62,7 +67,7 @@ it('explains a code that has expired', async () => {
   ).toBeOnTheScreen();
 });
 
-it.each([
+describe.each([
   ['offline', 'Check your connection and try again.'],
   [
     'timeout',
@@ -70,21 +75,30 @@ it.each([
   ],
   [429, 'Too many attempts. Try again in 1 minute.'],
   [500, "The service isn't available right now. Try again in a moment."],
-])(
-  'explains the failure %s and submits the same code on Retry',
-  async (failure, expectedMessage) => {
+])('the failure %s', (failure, expectedMessage) => {
+  async function renderFailure() {
     const adapters = await renderCodeEntry();
     adapters.authServer.failure = failure;
     await enterLastCode(adapters);
     await advanceTime(adapters, { seconds: 15 });
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    return adapters.authServer;
+  }
 
-    adapters.authServer.failure = null;
+  it('is explained', async () => {
+    await renderFailure();
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('submits the same code on Retry', async () => {
+    const authServer = await renderFailure();
+    authServer.failure = null;
+
     await pressButton('Retry');
 
     expect(getHeading('My benefits')).toBeOnTheScreen();
-  },
-);
+  });
+});
 
 describe('resending', () => {
   it('counts down before a new code can be sent', async () => {

@@ -45,24 +45,33 @@ it('sends one code for repeated taps', async () => {
   expect(authServer.sentCodes).toHaveLength(1);
 });
 
-it.each([
+describe.each([
   ['offline', 'Check your connection and try again.'],
   [429, 'Too many attempts. Try again in 1 minute.'],
   [500, "The service isn't available right now. Try again in a moment."],
-])(
-  'explains the failure %s and sends the code on Retry',
-  async (failure, expectedMessage) => {
+])('the failure %s', (failure, expectedMessage) => {
+  async function renderFailure() {
     const { authServer } = await renderSignedOutApp();
     authServer.failure = failure;
     await requestSignInCode();
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    return authServer;
+  }
 
+  it('is explained', async () => {
+    await renderFailure();
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('sends the code on Retry', async () => {
+    const authServer = await renderFailure();
     authServer.failure = null;
+
     await pressButton('Retry');
 
     expect(getHeading('Check your e-mail')).toBeOnTheScreen();
-  },
-);
+  });
+});
 
 it('shows the error banner after 15 seconds without a response', async () => {
   const adapters = await renderSignedOutApp();

@@ -140,7 +140,7 @@ it('raises the brightness again on return to the foreground', async () => {
   expect(adapters.screen.isBrightnessMaximized).toBe(true);
 });
 
-it('leaves the brightness alone on a foreground change after closing', async () => {
+it('leaves the brightness unchanged on a foreground change after closing', async () => {
   const adapters = await renderFullscreen('barcode');
   await pressButton('Close');
 

@@ -53,25 +53,34 @@ it('shows no error when the user cancels Apple sign-in', async () => {
   expect(authServer.requests).toEqual([]);
 });
 
-it.each([
+describe.each([
   ['offline', 'Check your connection and try again.'],
   [401, "Apple couldn't confirm it's you. Please try again."],
   [429, 'Too many attempts. Try again in 1 minute.'],
   [500, "The service isn't available right now. Try again in a moment."],
-])(
-  'explains the failure %s and signs in on Retry',
-  async (failure, expectedMessage) => {
+])('the failure %s', (failure, expectedMessage) => {
+  async function renderFailure() {
     const { authServer } = await renderSignedOutApp();
     authServer.failure = failure;
     await pressButton('Continue with Apple');
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    return authServer;
+  }
 
+  it('is explained', async () => {
+    await renderFailure();
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('signs in on Retry', async () => {
+    const authServer = await renderFailure();
     authServer.failure = null;
+
     await pressButton('Retry');
 
     expect(getHeading('My benefits')).toBeOnTheScreen();
-  },
-);
+  });
+});
 
 it('marks e-mail as last used after signing out', async () => {
   await renderApp();
