@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { RADII } from '../libs/theme/layout';
 import { createStylesHook } from '../libs/theme/useTheme';
@@ -25,6 +25,11 @@ export function TicketCard({ children, stub, isOnBrand }: TicketCardProps) {
       <View style={styles.stub}>{stub}</View>
     </View>
   );
+}
+
+/** Larger text gets more lines, so that about as much of it is shown. */
+function scaleLineCount(lineCount: number): number {
+  return Math.round(lineCount * Math.max(PixelRatio.getFontScale(), 1));
 }
 
 interface TicketSummaryProps {
@@ -54,12 +59,12 @@ export function TicketSummary({
             size="footnote"
             font="semibold"
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={scaleLineCount(1)}
           >
             {place}
           </AppText>
         )}
-        <AppText font="semibold" numberOfLines={2}>
+        <AppText font="semibold" numberOfLines={scaleLineCount(2)}>
           {title}
         </AppText>
         {balanceText && (

@@ -43,10 +43,10 @@ function getRows(): TestInstance[] {
   return screen.queryAllByRole('button', { name: ROW_NAME });
 }
 
-/** The title is the only text of a row that may take two lines. */
+/** The title is the last text of a row that has a line limit. */
 function getRowTitle(row: TestInstance): string {
-  const [title] = row.queryAll(element => element.props.numberOfLines === 2);
-  return title.children.join('');
+  const limitedTexts = row.queryAll(element => element.props.numberOfLines > 0);
+  return limitedTexts.at(-1)!.children.join('');
 }
 
 /** The titles on Home or Archive, from top to bottom. */
