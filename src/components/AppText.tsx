@@ -1,10 +1,12 @@
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../libs/theme/colors';
-import { FONT_FAMILIES, TYPE_SCALE } from '../libs/theme/typography';
+import {
+  FONT_FAMILIES,
+  getMaxFontScale,
+  TYPE_SCALE,
+} from '../libs/theme/typography';
 import { useTheme } from '../libs/theme/useTheme';
-
-const MAX_FONT_SCALE = 2;
 
 interface Props extends TextProps {
   size?: keyof typeof TYPE_SCALE;
@@ -25,7 +27,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(size)}
       style={[
         TYPE_SCALE[size],
         {

@@ -1,7 +1,11 @@
 import type { ComponentProps, ComponentRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { FONT_FAMILIES, TYPE_SCALE } from '../libs/theme/typography';
+import {
+  FONT_FAMILIES,
+  getMaxFontScale,
+  TYPE_SCALE,
+} from '../libs/theme/typography';
 import { useTheme } from '../libs/theme/useTheme';
 
 export type AppTextInputProps = ComponentProps<typeof TextInput>;
@@ -12,6 +16,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
   return (
     <TextInput
       cursorColor={colors.brandText}
+      maxFontSizeMultiplier={getMaxFontScale('body')}
       placeholderTextColor={colors.textSecondary}
       style={[styles.input, { color: colors.text }, style]}
       {...inputProps}

@@ -63,7 +63,7 @@ export function ChipGroup({ children }: { children: ReactNode }) {
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     group: { columnGap: 6, flexDirection: 'row', flexWrap: 'wrap' },
-    target: { maxWidth: '100%' },
+    target: { maxWidth: '100%', paddingVertical: 4 },
     chip: {
       alignItems: 'center',
       backgroundColor: colors.background,

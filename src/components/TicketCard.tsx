@@ -6,6 +6,9 @@ import { createStylesHook } from '../libs/theme/useTheme';
 import { AppText } from './AppText';
 import { Perforation } from './Perforation';
 
+/** From this font scale, the text moves below the thumbnail to have room for whole words. */
+const STACKED_FONT_SCALE = 1.5;
+
 interface TicketCardProps {
   children: ReactNode;
   /** The content to the right of the tear line. */
@@ -51,7 +54,13 @@ export function TicketSummary({
 }: TicketSummaryProps) {
   const styles = useStyles();
   return (
-    <View style={styles.summary}>
+    <View
+      style={[
+        styles.summary,
+        PixelRatio.getFontScale() >= STACKED_FONT_SCALE &&
+          styles.stackedSummary,
+      ]}
+    >
       {thumbnail}
       <View style={styles.text}>
         {place && (
@@ -107,6 +116,7 @@ const useStyles = createStylesHook(colors =>
       padding: 12,
       paddingRight: 8,
     },
-    text: { flex: 1, gap: 2 },
+    stackedSummary: { alignItems: 'stretch', flexDirection: 'column' },
+    text: { flexShrink: 1, gap: 2 },
   }),
 );

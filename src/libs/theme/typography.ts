@@ -10,7 +10,7 @@ export const FONT_FAMILIES = {
 };
 
 function getMetrics({ fontSize, lineHeight }: TextStyle) {
-  return { fontSize, lineHeight };
+  return { fontSize: Number(fontSize), lineHeight };
 }
 
 export const TYPE_SCALE = {
@@ -27,4 +27,12 @@ export const TYPE_SCALE = {
 };
 
 /** The font scale limit of text in fixed positions: the header, tab bar and artwork. */
-export const CHROME_MAX_FONT_SCALE = 1.3;
+export const CHROME_MAX_FONT_SCALE = 1.2;
+
+const MAX_FONT_SCALE = 2;
+const MAX_FONT_SIZE = 40;
+
+/** Body text doubles. Headings grow less, as the system's own do, so that their words still fit. */
+export function getMaxFontScale(size: keyof typeof TYPE_SCALE): number {
+  return Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / TYPE_SCALE[size].fontSize);
+}

@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   reading: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: 8,
     justifyContent: 'center',
     paddingBottom: 8,

@@ -9,7 +9,8 @@ import { Barcode } from '../../components/Barcode';
 import { CouponCode } from '../../components/CouponCode';
 import { IconButton } from '../../components/IconButton';
 import { StoredImage } from '../../components/StoredImage';
-import { HEADER_HEIGHT, RADII } from '../../libs/theme/layout';
+import { HEADER_HEIGHT, RADII, SCREEN_MARGIN } from '../../libs/theme/layout';
+import { CHROME_MAX_FONT_SCALE } from '../../libs/theme/typography';
 import { createStylesHook } from '../../libs/theme/useTheme';
 import type { RootScreenProps } from '../../types/navigation.types';
 import { useScanningDisplay } from './useScanningDisplay';
@@ -65,7 +66,9 @@ export function FullscreenScreen({
                   maxWidth={width}
                   height={BARCODE_HEIGHT}
                 />
-                <CouponCode code={params.payload} color="black" />
+                <View style={styles.code}>
+                  <CouponCode code={params.payload} color="black" />
+                </View>
               </View>
             )}
           </Animated.View>
@@ -84,7 +87,12 @@ export function FullscreenScreen({
       <View
         style={[styles.control, styles.hint, { bottom: insets.bottom + 6 }]}
       >
-        <AppText size="footnote" color="onBlackSecondary" align="center">
+        <AppText
+          size="footnote"
+          color="onBlackSecondary"
+          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          align="center"
+        >
           {t(
             hasBrightnessFailed
               ? 'fullscreen.brightnessFailed'
@@ -108,6 +116,7 @@ const useStyles = createStylesHook(colors =>
       gap: 20,
       paddingVertical: 48,
     },
+    code: { alignSelf: 'stretch', paddingHorizontal: SCREEN_MARGIN },
     control: {
       backgroundColor: colors.scrim,
       borderRadius: RADII.pill,

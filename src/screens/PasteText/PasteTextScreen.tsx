@@ -99,7 +99,11 @@ export function PasteTextScreen({ navigation }: RootScreenProps<'PasteText'>) {
                   size={16}
                   color="textSecondary"
                 />
-                <AppText size="footnote" color="textSecondary">
+                <AppText
+                  size="footnote"
+                  color="textSecondary"
+                  style={styles.originText}
+                >
                   {t('paste.fromClipboard')}
                 </AppText>
               </>
@@ -134,5 +138,6 @@ const useStyles = createStylesHook(colors =>
     invalidInput: { borderColor: colors.dangerText },
     toolbar: { flexDirection: 'row', gap: 12, minHeight: MIN_TOUCH_SIZE },
     origin: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 4 },
+    originText: { flex: 1 },
   }),
 );
