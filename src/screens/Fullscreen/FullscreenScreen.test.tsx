@@ -70,7 +70,8 @@ it('shows a barcode that decodes, with its number', async () => {
   await renderFullscreen('barcode');
 
   const number = screen.getByLabelText('4 8 2 1 9 0 3 5 7 7 1 6');
-  expect(await scanBarcode(number.parent!)).toEqual([
+  const barcodePanel = number.parent!.parent!;
+  expect(await scanBarcode(barcodePanel)).toEqual([
     { symbology: 'Code128', text: '482190357716' },
   ]);
 });
